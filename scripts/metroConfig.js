@@ -1,0 +1,17 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const root = path.join(__dirname, '..');
+
+/** The same bundler settings for every entry folder. */
+module.exports = entryFolder =>
+  withNativeWind(
+    { ...getDefaultConfig(entryFolder), watchFolders: [root] },
+    {
+      input: path.join(root, 'global.css'),
+      configPath: path.join(root, 'tailwind.config.ts'),
+      inlineRem: 16,
+      disableTypeScriptGeneration: true
+    }
+  );
