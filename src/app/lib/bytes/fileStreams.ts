@@ -1,0 +1,55 @@
+import { Failure } from '../failure';
+import type { Files } from '../services/files';
+import { type ByteSink, type ByteSource, CHUNK_BYTES } from './streams';
+
+/** Throws `noSpace` when the system knows that `bytes` will not fit. */
+export async function requireSpace(files: Files, bytes: number): Promise<void> {
+  const free = await files.freeSpace();
+  if (free !== null && free < bytes) throw new Failure('noSpace');
+}
+
+/** For clean-up, which must not hide a result: launch sweeps what is left. */
+export const removeQuietly = (files: Files, uri: string): Promise<void> =>
+  files.remove(uri).catch(() => {});
+
+export async function readFile<T>(
+  files: Files,
+  uri: string,
+  consume: (source: ByteSource) => Promise<T>
+): Promise<T> {
+  const reader = await files.open(uri);
+  let offset = 0;
+  try {
+    return await consume({
+      async read(length) {
+        const bytes = await reader.read(offset, length);
+        offset += bytes.length;
+        return bytes;
+      }
+    });
+  } finally {
+    await reader.close();
+  }
+}
+
+/** Writes a new file whole, or leaves none. */
+export async function writeFile<T>(
+  files: Files,
+  uri: string,
+  produce: (sink: ByteSink) => Promise<T>
+): Promise<T> {
+  try {
+    const writer = await files.create(uri);
+    return await produce(writer).finally(() => writer.close());
+  } catch (error) {
+    try {
+      // Systems word a full disk differently, so ask instead of parsing.
+      if (!(error instanceof Failure)) {
+        await requireSpace(files, 2 * CHUNK_BYTES);
+      }
+      throw error;
+    } finally {
+      await removeQuietly(files, uri);
+    }
+  }
+}

@@ -1,0 +1,124 @@
+// The one codec, from a title to a whole backup. docs/format.md specifies it.
+import {
+  type ByteSink,
+  type ByteSource,
+  CHUNK_BYTES,
+  concat,
+  NO_BYTES,
+  readUpTo
+} from '../bytes/streams';
+import { Failure } from '../failure';
+import type { Ciphers, GcmParams } from '../services/ciphers';
+
+const IV_BYTES = 12;
+const TAG_BYTES = 16;
+const SEALED_CHUNK_BYTES = CHUNK_BYTES + TAG_BYTES;
+
+export interface Envelope {
+  ciphers: Ciphers;
+  key: Uint8Array;
+  /** Ties the sealed bytes to their place, so they open nowhere else. */
+  context: Uint8Array;
+}
+
+function chunkParams(
+  { key, context }: Envelope,
+  iv: Uint8Array,
+  index: number,
+  last: boolean
+): GcmParams {
+  const nonce = new Uint8Array(iv);
+  const view = new DataView(nonce.buffer);
+  // 32 bits of counter cover four petabytes.
+  view.setUint32(IV_BYTES - 4, view.getUint32(IV_BYTES - 4) ^ index);
+  return {
+    key,
+    nonce,
+    associatedData: concat([context, iv, Uint8Array.of(last ? 1 : 0)])
+  };
+}
+
+/** Seals all that `produce` writes, at least one byte, into `output`. */
+export async function seal<T>(
+  envelope: Envelope,
+  output: ByteSink,
+  produce: (plain: ByteSink) => Promise<T>
+): Promise<T> {
+  const iv = envelope.ciphers.randomBytes(IV_BYTES);
+  let index = 0;
+  let held: Uint8Array[] = [];
+  let room = CHUNK_BYTES;
+
+  const flush = async (last: boolean): Promise<void> => {
+    const { ciphertext, tag } = await envelope.ciphers.encrypt(
+      chunkParams(envelope, iv, index++, last),
+      concat(held)
+    );
+    held = [];
+    room = CHUNK_BYTES;
+    await output.write(ciphertext);
+    await output.write(tag);
+  };
+
+  await output.write(iv);
+  const result = await produce({
+    async write(bytes) {
+      for (let offset = 0; offset < bytes.length;) {
+        // A full chunk waits for the next byte: only the end marks the last.
+        if (room === 0) await flush(false);
+        const part = bytes.subarray(offset, offset + room);
+        held.push(part);
+        room -= part.length;
+        offset += part.length;
+      }
+    }
+  });
+  if (held.length === 0) throw new Failure('fileEmpty');
+  await flush(true);
+  return result;
+}
+
+/**
+ * The plaintext of `input`. Each byte is verified before it is handed out, and
+ * the whole is sound only once the end is reached. Reads throw `damaged`.
+ */
+export function unseal(envelope: Envelope, input: ByteSource): ByteSource {
+  let iv = NO_BYTES;
+  let ahead = NO_BYTES;
+  let plain = NO_BYTES;
+  let index = 0;
+  let ended = false;
+
+  const openNextChunk = async (): Promise<Uint8Array> => {
+    if (index === 0) {
+      iv = await readUpTo(input, IV_BYTES);
+      ahead = await readUpTo(input, SEALED_CHUNK_BYTES);
+    }
+    const chunk = ahead;
+    if (chunk.length <= TAG_BYTES) throw new Failure('damaged');
+    ahead =
+      chunk.length === SEALED_CHUNK_BYTES
+        ? await readUpTo(input, SEALED_CHUNK_BYTES)
+        : NO_BYTES;
+    const last = ahead.length === 0;
+    const opened = await envelope.ciphers.decrypt(
+      chunkParams(envelope, iv, index++, last),
+      {
+        ciphertext: chunk.subarray(0, -TAG_BYTES),
+        tag: chunk.subarray(-TAG_BYTES)
+      }
+    );
+    if (!opened) throw new Failure('damaged');
+    ended = last;
+    return opened;
+  };
+
+  return {
+    async read(length) {
+      if (plain.length === 0 && !ended) plain = await openNextChunk();
+      const part = plain.subarray(0, length);
+      plain = plain.subarray(part.length);
+      return part;
+    }
+  };
+}

@@ -1,0 +1,48 @@
+import { Failure } from './failure';
+import type { Services } from './services';
+
+/** How a screen watches and cancels long work. */
+export interface Job {
+  signal?: AbortSignal;
+  /** The share that is done, from 0 to 1. */
+  onProgress?: (share: number) => void;
+}
+
+/** Counts finished work. Throws `cancelled` once the job was cancelled. */
+export type Step = (amount: number) => Promise<void>;
+
+const FRAME_MS = 16;
+
+/** Paces work of a known total, so that the screen keeps answering. */
+export function pace(
+  { clock, system }: Pick<Services, 'clock' | 'system'>,
+  total: number,
+  { signal, onProgress }: Job = {}
+): Step {
+  let done = 0;
+  let lastBreath = clock.uptime();
+  return async amount => {
+    done += amount;
+    onProgress?.(done < total ? done / total : 1);
+    if (clock.uptime() - lastBreath >= FRAME_MS) {
+      await system.breathe();
+      lastBreath = clock.uptime();
+    }
+    if (signal?.aborted) throw new Failure('cancelled');
+  };
+}
+
+/** Maps items in order, without stalling the screen on a long list. */
+export async function mapPaced<Item, Result>(
+  services: Pick<Services, 'clock' | 'system'>,
+  items: Item[],
+  map: (item: Item) => Promise<Result>
+): Promise<Result[]> {
+  const step = pace(services, items.length);
+  const results: Result[] = [];
+  for (const item of items) {
+    results.push(await map(item));
+    await step(1);
+  }
+  return results;
+}

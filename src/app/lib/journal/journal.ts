@@ -1,0 +1,63 @@
+import { Mutex } from 'async-mutex';
+import type { Services } from '../services';
+import type { Unsubscribe } from '../services/clock';
+import type { Database, DbWork } from '../storage/database';
+
+export interface MasterKey {
+  id: string;
+  bytes: Uint8Array;
+}
+
+/** The draft changes as the owner types, and only its screens care. */
+export type Change = 'draft' | 'records';
+
+/** A database and the folder of the sealed files that it names. */
+export interface Shelf {
+  database: Database;
+  mediaFolder: string;
+}
+
+/** Everything that the owner has stored, open for use. */
+export interface Journal {
+  services: Services;
+  key: MasterKey;
+  mediaFolder: string;
+  /** Queued. `work` must not call `read` or `write`, or it waits forever. */
+  read<T>(work: DbWork<T>): Promise<T>;
+  /** Like `read`, in one transaction. Listeners hear of it once it commits. */
+  write<T>(change: Change, work: DbWork<T>): Promise<T>;
+  /** Makes every other write wait. `work` writes through the journal it gets. */
+  exclusively<T>(work: (journal: Journal) => Promise<T>): Promise<T>;
+  onChange(change: Change, listener: () => void): Unsubscribe;
+  close(): Promise<void>;
+}
+
+export function createJournal(
+  services: Services,
+  { database, mediaFolder }: Shelf,
+  key: MasterKey
+): Journal {
+  const listeners: Record<Change, Set<() => void>> = {
+    draft: new Set(),
+    records: new Set()
+  };
+  const writingThrough = (writers: Mutex): Journal => ({
+    services,
+    key,
+    mediaFolder,
+    read: database.read,
+    async write(change, work) {
+      const result = await writers.runExclusive(() => database.transact(work));
+      listeners[change].forEach(listener => listener());
+      return result;
+    },
+    exclusively: work =>
+      writers.runExclusive(() => work(writingThrough(new Mutex()))),
+    onChange(change, listener) {
+      listeners[change].add(listener);
+      return () => void listeners[change].delete(listener);
+    },
+    close: database.close
+  });
+  return writingThrough(new Mutex());
+}

@@ -1,0 +1,80 @@
+import type { Services } from '../services';
+import { sweepPlainFiles } from '../storage/scratch';
+import { sweepFiles } from '../storage/sealedFiles';
+import { createJournal, type Journal } from './journal';
+import { createMasterKey, nameMasterKey, opensCheckValue } from './masterKey';
+import { findShelf, type FoundShelf, openShelf } from './shelves';
+
+/**
+ * Runs `work` on a journal with a new key. Nothing old is touched unless `work`
+ * commits `clearRecords`. Launch again afterwards.
+ */
+export type Recover = (
+  work: (journal: Journal) => Promise<unknown>
+) => Promise<void>;
+
+export type Launch =
+  | {
+      status: 'ready';
+      journal: Journal;
+      /** Removes sealed files that a crash left. Safe beside any other work. */
+      sweep: () => Promise<void>;
+    }
+  | { status: 'keyLost' | 'unreadable'; recover: Recover }
+  | { status: 'keystoreBusy' | 'newer' };
+
+/** Opens what the owner has stored, or says why it cannot be opened. */
+export async function launch(services: Services): Promise<Launch> {
+  await sweepPlainFiles(services.files);
+  let found = await findShelf(services);
+  if (found.state === 'unused') {
+    await withNewKey(
+      services,
+      found.number
+    )(journal => journal.write('records', db => nameMasterKey(journal, db)));
+    found = await findShelf(services);
+  }
+  if (found.state === 'newer') return { status: 'newer' };
+  if (found.state !== 'inUse') {
+    return {
+      status: 'unreadable',
+      recover: withNewKey(services, found.number + 1)
+    };
+  }
+
+  let result: Launch | undefined;
+  try {
+    result = await withStoredKey(services, found);
+    return result;
+  } finally {
+    if (result?.status !== 'ready') await found.shelf.database.close();
+  }
+}
+
+async function withStoredKey(
+  services: Services,
+  { number, shelf, named }: FoundShelf & { state: 'inUse' }
+): Promise<Launch> {
+  const bytes = await services.keystore.read(named.id).catch(() => undefined);
+  if (bytes === undefined) return { status: 'keystoreBusy' };
+
+  const journal =
+    bytes && createJournal(services, shelf, { id: named.id, bytes });
+  if (!journal || !(await opensCheckValue(journal, named.checkValue))) {
+    return { status: 'keyLost', recover: withNewKey(services, number) };
+  }
+
+  // Listed before any write starts, so no file being written is among them.
+  const names = await services.files.list(shelf.mediaFolder);
+  return { status: 'ready', journal, sweep: () => sweepFiles(journal, names) };
+}
+
+const withNewKey =
+  (services: Services, shelfNumber: number): Recover =>
+  async work => {
+    const key = await createMasterKey(services);
+    const shelf = await openShelf(services, shelfNumber);
+    await work(createJournal(services, shelf, key)).finally(
+      shelf.database.close
+    );
+  };

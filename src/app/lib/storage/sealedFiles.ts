@@ -1,0 +1,103 @@
+import { inArray } from 'drizzle-orm';
+import { readFile, removeQuietly, writeFile } from '../bytes/fileStreams';
+import { type ByteSink, type ByteSource, pipe } from '../bytes/streams';
+import { seal, unseal } from '../codec/codec';
+import { Failure } from '../failure';
+import { pace, type Step } from '../job';
+import type { Journal } from '../journal/journal';
+import { envelopeFor } from './fields';
+import { attachments, projectPhotos } from './schema';
+
+/** The row that a sealed file belongs to. */
+interface FileOwner {
+  table: 'attachments' | 'projectPhotos';
+  id: string;
+}
+
+export interface SealedFile extends FileOwner {
+  /** A random name in the journal's media folder, never used twice. */
+  file: string;
+  mime: string;
+  /** Of the plaintext. */
+  bytes: number;
+}
+
+const SWEEP_BATCH = 200;
+
+/**
+ * Seals `source` under a new name. Commit the row that names it next, and hand
+ * the name to `sweepFiles` if that fails.
+ */
+export async function writeSealedFile(
+  journal: Journal,
+  { table, id }: FileOwner,
+  source: ByteSource,
+  step: Step
+): Promise<Pick<SealedFile, 'file' | 'bytes'>> {
+  const { ciphers, files } = journal.services;
+  const file = ciphers.randomId();
+  const envelope = envelopeFor(journal, `${table}/${id}/file`);
+  const bytes = await writeFile(
+    files,
+    `${journal.mediaFolder}/${file}`,
+    output => seal(envelope, output, plain => pipe(source, plain, step))
+  );
+  return { file, bytes };
+}
+
+/** Decrypts into `sink`. A missing or altered file throws `damaged`. */
+export async function readSealedFile(
+  journal: Journal,
+  { table, id, file, bytes }: SealedFile,
+  sink: ByteSink,
+  step: Step
+): Promise<void> {
+  const { files } = journal.services;
+  const uri = `${journal.mediaFolder}/${file}`;
+  if ((await files.size(uri)) === null) throw new Failure('damaged');
+  const envelope = envelopeFor(journal, `${table}/${id}/file`);
+  const moved = await readFile(files, uri, input =>
+    pipe(unseal(envelope, input), sink, step)
+  );
+  if (moved !== bytes) throw new Failure('damaged');
+}
+
+/**
+ * Removes those of `names` that no row names. It is the only way that a sealed
+ * file goes, so a row cannot lose its file. What it misses, launch sweeps.
+ */
+export async function sweepFiles(
+  journal: Journal,
+  names: string[]
+): Promise<void> {
+  const { services, mediaFolder } = journal;
+  const step = pace(services, names.length);
+  for (let start = 0; start < names.length; start += SWEEP_BATCH) {
+    const batch = names.slice(start, start + SWEEP_BATCH);
+    const inUse = await namesInUse(journal, batch).catch(() => new Set(batch));
+    for (const name of batch.filter(name => !inUse.has(name))) {
+      await removeQuietly(services.files, `${mediaFolder}/${name}`);
+      await step(1);
+    }
+    await step(inUse.size);
+  }
+}
+
+async function namesInUse(
+  journal: Journal,
+  names: string[]
+): Promise<Set<string>> {
+  const rows = await journal.read(db =>
+    db
+      .select({ file: attachments.file })
+      .from(attachments)
+      .where(inArray(attachments.file, names))
+      .unionAll(
+        db
+          .select({ file: projectPhotos.file })
+          .from(projectPhotos)
+          .where(inArray(projectPhotos.file, names))
+      )
+  );
+  return new Set(rows.map(row => row.file));
+}

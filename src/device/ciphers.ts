@@ -1,0 +1,78 @@
+import type { Ciphers } from '~/app/lib/services/ciphers';
+
+interface Transform {
+  setAAD(associatedData: Uint8Array): unknown;
+  update(bytes: Uint8Array): Uint8Array;
+  final(): unknown;
+}
+
+/** The part of Node's crypto API that react-native-quick-crypto mirrors. */
+export interface OpenSsl {
+  randomBytes(length: number): Uint8Array;
+  randomUUID(): string;
+  createCipheriv(
+    algorithm: 'aes-256-gcm',
+    key: Uint8Array,
+    nonce: Uint8Array
+  ): Transform & { getAuthTag(): Uint8Array };
+  createDecipheriv(
+    algorithm: 'aes-256-gcm',
+    key: Uint8Array,
+    nonce: Uint8Array
+  ): Transform & { setAuthTag(tag: Uint8Array): unknown };
+  pbkdf2(
+    secret: Uint8Array,
+    salt: Uint8Array,
+    iterations: number,
+    length: number,
+    digest: 'sha256',
+    done: (error: Error | null, key?: Uint8Array) => void
+  ): void;
+}
+
+const KEY_BYTES = 32;
+const TAG_BYTES = 16;
+
+export const createCiphers = (
+  crypto: OpenSsl,
+  decodeText: Ciphers['decodeText']
+): Ciphers => ({
+  decodeText,
+  randomBytes: length => crypto.randomBytes(length),
+  randomId: () => crypto.randomUUID(),
+
+  async encrypt({ key, nonce, associatedData }, plaintext) {
+    const cipher = crypto.createCipheriv('aes-256-gcm', key, nonce);
+    cipher.setAAD(associatedData);
+    const ciphertext = cipher.update(plaintext);
+    cipher.final();
+    return { ciphertext, tag: cipher.getAuthTag() };
+  },
+
+  async decrypt({ key, nonce, associatedData }, { ciphertext, tag }) {
+    // The library would accept a shorter tag, which is easier to forge.
+    if (tag.length !== TAG_BYTES || key.length !== KEY_BYTES) return null;
+    const decipher = crypto.createDecipheriv('aes-256-gcm', key, nonce);
+    decipher.setAAD(associatedData);
+    decipher.setAuthTag(tag);
+    const plaintext = decipher.update(ciphertext);
+    try {
+      decipher.final();
+    } catch {
+      return null;
+    }
+    return plaintext;
+  },
+
+  deriveKey: (secret, salt, iterations) =>
+    new Promise((resolve, reject) => {
+      crypto.pbkdf2(
+        secret,
+        salt,
+        iterations,
+        KEY_BYTES,
+        'sha256',
+        (error, key) => (key ? resolve(key) : reject(error))
+      );
+    })
+});

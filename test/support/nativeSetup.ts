@@ -1,0 +1,1 @@
+// Replaces the view libraries that need a native runtime.
