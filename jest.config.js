@@ -13,7 +13,7 @@ const phone = (os, folders) => ({
   },
   setupFilesAfterEnv: ['<rootDir>/test/support/nativeSetup.ts'],
   transformIgnorePatterns: [
-    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify|nativewind|standard-navigation|mime/))'
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify|nativewind|standard-navigation|mime/|unzipit/))'
   ]
 });
 
@@ -38,7 +38,7 @@ module.exports = {
           }
         ]
       },
-      transformIgnorePatterns: ['/node_modules/(?!mime/)']
+      transformIgnorePatterns: ['/node_modules/(?!mime/|unzipit/)']
     },
     phone('ios', ['device', 'screens']),
     phone('android', ['device'])

@@ -1,5 +1,6 @@
 import { Failure } from '../failure';
 import type { Files } from '../services/files';
+import { fromStart } from './ranges';
 import { type ByteSink, type ByteSource, CHUNK_BYTES } from './streams';
 
 /** Throws `noSpace` when the system knows that `bytes` will not fit. */
@@ -18,15 +19,8 @@ export async function readFile<T>(
   consume: (source: ByteSource) => Promise<T>
 ): Promise<T> {
   const reader = await files.open(uri);
-  let offset = 0;
   try {
-    return await consume({
-      async read(length) {
-        const bytes = await reader.read(offset, length);
-        offset += bytes.length;
-        return bytes;
-      }
-    });
+    return await consume(fromStart(reader));
   } finally {
     await reader.close();
   }

@@ -21,6 +21,10 @@ const encoder = new TextEncoder();
 
 export const utf8 = (text: string): Uint8Array => encoder.encode(text);
 
+/** For short signatures: it compares in JavaScript. */
+export const startsWith = (bytes: Uint8Array, prefix: Uint8Array): boolean =>
+  prefix.every((byte, index) => bytes[index] === byte);
+
 export function concat(parts: Uint8Array[]): Uint8Array {
   if (parts.length < 2) return parts[0] ?? NO_BYTES;
   const whole = new Uint8Array(

@@ -1,4 +1,5 @@
 // The one codec, from a title to a whole backup. docs/format.md specifies it.
+import { type ByteRange, readPart } from '../bytes/ranges';
 import {
   type ByteSink,
   type ByteSource,
@@ -78,6 +79,25 @@ export async function seal<T>(
   return result;
 }
 
+async function openChunk(
+  envelope: Envelope,
+  iv: Uint8Array,
+  index: number,
+  last: boolean,
+  chunk: Uint8Array
+): Promise<Uint8Array> {
+  if (chunk.length <= TAG_BYTES) throw new Failure('damaged');
+  const opened = await envelope.ciphers.decrypt(
+    chunkParams(envelope, iv, index, last),
+    {
+      ciphertext: chunk.subarray(0, -TAG_BYTES),
+      tag: chunk.subarray(-TAG_BYTES)
+    }
+  );
+  if (!opened) throw new Failure('damaged');
+  return opened;
+}
+
 /**
  * The plaintext of `input`. Each byte is verified before it is handed out, and
  * the whole is sound only once the end is reached. Reads throw `damaged`.
@@ -95,20 +115,12 @@ export function unseal(envelope: Envelope, input: ByteSource): ByteSource {
       ahead = await readUpTo(input, SEALED_CHUNK_BYTES);
     }
     const chunk = ahead;
-    if (chunk.length <= TAG_BYTES) throw new Failure('damaged');
     ahead =
       chunk.length === SEALED_CHUNK_BYTES
         ? await readUpTo(input, SEALED_CHUNK_BYTES)
         : NO_BYTES;
     const last = ahead.length === 0;
-    const opened = await envelope.ciphers.decrypt(
-      chunkParams(envelope, iv, index++, last),
-      {
-        ciphertext: chunk.subarray(0, -TAG_BYTES),
-        tag: chunk.subarray(-TAG_BYTES)
-      }
-    );
-    if (!opened) throw new Failure('damaged');
+    const opened = await openChunk(envelope, iv, index++, last, chunk);
     ended = last;
     return opened;
   };
@@ -119,6 +131,43 @@ export function unseal(envelope: Envelope, input: ByteSource): ByteSource {
       const part = plain.subarray(0, length);
       plain = plain.subarray(part.length);
       return part;
+    }
+  };
+}
+
+/**
+ * Like `unseal`, for reading in any order. Only the chunks that are read get
+ * verified, and `size` is proven only by reading the last byte.
+ */
+export async function unsealRange(
+  envelope: Envelope,
+  input: ByteRange
+): Promise<ByteRange> {
+  const chunks = Math.ceil((input.size - IV_BYTES) / SEALED_CHUNK_BYTES);
+  if (chunks < 1) throw new Failure('damaged');
+  const startOf = (index: number): number =>
+    IV_BYTES + index * SEALED_CHUNK_BYTES;
+  const last = chunks - 1;
+  // A last chunk too short to hold a byte still counts one, so reading fails.
+  const size =
+    last * CHUNK_BYTES + Math.max(1, input.size - startOf(last) - TAG_BYTES);
+  const iv = await readPart(input, 0, IV_BYTES);
+  let held = { index: -1, plain: NO_BYTES };
+
+  return {
+    size,
+    async read(offset, length) {
+      if (offset >= size) return NO_BYTES;
+      const index = Math.floor(offset / CHUNK_BYTES);
+      if (index !== held.index) {
+        const chunk = await readPart(input, startOf(index), SEALED_CHUNK_BYTES);
+        held = {
+          index,
+          plain: await openChunk(envelope, iv, index, index === last, chunk)
+        };
+      }
+      const start = offset % CHUNK_BYTES;
+      return held.plain.subarray(start, start + length);
     }
   };
 }

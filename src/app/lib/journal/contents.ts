@@ -26,6 +26,12 @@ export const countRecords = async (db: Db): Promise<RecordCounts> => ({
   predictions: await db.$count(predictions)
 });
 
+/** Whether the journal has a new key, after a loss, that is not yet named. */
+export async function isRecovering(journal: Journal, db: Db): Promise<boolean> {
+  const [named] = await db.select({ id: masterKey.id }).from(masterKey);
+  return named?.id !== journal.key.id;
+}
+
 /**
  * Deletes every record within a write, and gives the files to sweep once it has
  * committed. Settings stay. So does the draft, unless the journal has a new key
@@ -35,8 +41,7 @@ export async function clearRecords(
   journal: Journal,
   db: Db
 ): Promise<string[]> {
-  const [named] = await db.select({ id: masterKey.id }).from(masterKey);
-  if (named?.id !== journal.key.id) {
+  if (await isRecovering(journal, db)) {
     await db.delete(drafts);
     await nameMasterKey(journal, db);
   }

@@ -45,21 +45,30 @@ export async function writeSealedFile(
   return { file, bytes };
 }
 
-/** Decrypts into `sink`. A missing or altered file throws `damaged`. */
-export async function readSealedFile(
+/** Hands over the plaintext. A missing or altered file throws `damaged`. */
+export async function openSealedFile<T>(
   journal: Journal,
-  { table, id, file, bytes }: SealedFile,
-  sink: ByteSink,
-  step: Step
-): Promise<void> {
+  { table, id, file }: SealedFile,
+  consume: (plain: ByteSource) => Promise<T>
+): Promise<T> {
   const { files } = journal.services;
   const uri = `${journal.mediaFolder}/${file}`;
   if ((await files.size(uri)) === null) throw new Failure('damaged');
   const envelope = envelopeFor(journal, `${table}/${id}/file`);
-  const moved = await readFile(files, uri, input =>
-    pipe(unseal(envelope, input), sink, step)
+  return readFile(files, uri, input => consume(unseal(envelope, input)));
+}
+
+/** Decrypts into `sink`. A missing or altered file throws `damaged`. */
+export async function readSealedFile(
+  journal: Journal,
+  sealed: SealedFile,
+  sink: ByteSink,
+  step: Step
+): Promise<void> {
+  const moved = await openSealedFile(journal, sealed, plain =>
+    pipe(plain, sink, step)
   );
-  if (moved !== bytes) throw new Failure('damaged');
+  if (moved !== sealed.bytes) throw new Failure('damaged');
 }
 
 /**
