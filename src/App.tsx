@@ -1,11 +1,50 @@
-import '../global.css';
-import type { ReactElement } from 'react';
-import { Text, View } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { JournalProvider } from './app/contexts/JournalContext';
+import { LocaleProvider } from './app/contexts/LocaleContext';
+import { type Handed, ServicesProvider } from './app/contexts/ServicesContext';
+import { SettingsProvider } from './app/contexts/SettingsContext';
+import RecoveryScreen from './app/screens/RecoveryScreen';
+import Shell from './app/Shell';
+import { Overlays, ThemeProvider } from './common/ui';
 
-export default function App(): ReactElement {
+function Launcher(): ReactElement {
+  const [launches, setLaunches] = useState(0);
   return (
-    <View className="flex-1 items-center justify-center bg-amber-700">
-      <Text className="text-2xl text-white">Amberpost</Text>
-    </View>
+    <JournalProvider
+      key={launches}
+      renderTrouble={trouble => (
+        <Overlays>
+          <RecoveryScreen
+            trouble={trouble}
+            onRelaunch={() => setLaunches(launches + 1)}
+          />
+        </Overlays>
+      )}
+    >
+      <SettingsProvider>
+        <Shell />
+      </SettingsProvider>
+    </JournalProvider>
+  );
+}
+
+export default function App(handed: Handed): ReactElement {
+  return (
+    <SafeAreaProvider>
+      <GestureHandlerRootView>
+        <KeyboardProvider>
+          <ThemeProvider>
+            <ServicesProvider {...handed}>
+              <LocaleProvider>
+                <Launcher />
+              </LocaleProvider>
+            </ServicesProvider>
+          </ThemeProvider>
+        </KeyboardProvider>
+      </GestureHandlerRootView>
+    </SafeAreaProvider>
   );
 }

@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  Card,
+  IconBadge,
+  Tag,
+  Text,
+  Touchable,
+  type TouchableProps
+} from '~/common/ui';
+import { useFormat } from '../hooks/useFormat';
+import { useNow } from '../hooks/useNow';
+import type { Capsule } from '../lib/capsules/capsules';
+import { capsuleState } from '../lib/capsules/rules';
+import { minutesLeft } from '../lib/time/countdown';
+import { dayOf } from '../lib/time/days';
+import { LOCKED_DETAIL, REVEAL } from '../screens';
+import { CATEGORY_LOOKS } from './categoryLooks';
+import WaitBar from './WaitBar';
+
+/** A capsule in any list. A press leads to Locked Detail or to Reveal. */
+function CapsuleRow({
+  capsule,
+  markedTitle,
+  children,
+  ...props
+}: Omit<TouchableProps, 'onPress' | 'children'> & {
+  capsule: Capsule;
+  /** The title with search matches marked. */
+  markedTitle?: ReactNode;
+  children?: ReactNode;
+}): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { id, category, createdAt, unlockAt, openedAt, openedEarly } = capsule;
+  const look = CATEGORY_LOOKS[category];
+  const title = capsule.title ?? t('capsule.damagedTitle');
+
+  const state = useNow(now => capsuleState(capsule, now));
+  const locked = state === 'locked';
+  const minutes = useNow(now => (locked ? minutesLeft(unlockAt, now) : 0));
+  const moment = openedAt ?? unlockAt;
+  const when =
+    useNow(dayOf) === dayOf(moment) ? format.time(moment) : format.date(moment);
+  const status = locked
+    ? t('capsule.opensIn', { time: format.spokenCountdown(minutes) })
+    : t(openedEarly ? 'capsule.openedEarly' : `capsule.states.${state}`);
+
+  return (
+    <Touchable
+      aria-label={[
+        title,
+        t(`capsule.categories.${category}`),
+        status,
+        when
+      ].join(', ')}
+      onPress={() =>
+        navigation.navigate(locked ? LOCKED_DETAIL : REVEAL, { id })
+      }
+      {...props}
+    >
+      <Card>
+        <View className="flex-row items-center gap-3">
+          <IconBadge {...look} />
+          <View className="flex-1 gap-0.5">
+            <Text variant="strong">{markedTitle ?? title}</Text>
+            <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+              <Text variant="secondary" tone="hint">
+                {when}
+              </Text>
+              {locked ? (
+                <Text variant="mono" tone="muted">
+                  {format.countdown(minutes)}
+                </Text>
+              ) : (
+                <Tag
+                  label={status}
+                  mode={state === 'ready' ? 'filled' : 'tinted'}
+                />
+              )}
+            </View>
+          </View>
+        </View>
+        {children}
+        {state !== 'opened' && (
+          <WaitBar from={createdAt} until={unlockAt} hue={look.hue} />
+        )}
+      </Card>
+    </Touchable>
+  );
+}
+
+export default memo(CapsuleRow);

@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '~/common/ui';
+
+export default function NewPredictionScreen(): ReactElement {
+  const { t } = useTranslation();
+  return <Screen title={t('predictions.title')} />;
+}

@@ -1,0 +1,31 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+const Gap = (): ReactElement => <View className="h-3" />;
+
+/** A screen's long list. It mounts only the rows in view, and reuses them. */
+export default function List<Item>({
+  clearance = 24,
+  ...props
+}: FlashListProps<Item> & {
+  /** Room below the last row. */
+  clearance?: number;
+}): ReactElement {
+  return (
+    <View className="w-full max-w-content flex-1 self-center">
+      <FlashList
+        ItemSeparatorComponent={Gap}
+        keyboardShouldPersistTaps="handled"
+        // A row added at the top should appear, not push in above the view.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{
+          paddingHorizontal: 16,
+          paddingTop: 8,
+          paddingBottom: clearance
+        }}
+        {...props}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { useTheme } from '../theme';
+import Field from './Field';
+
+/** It takes no `maxLength`, which would cut pasted text silently. */
+export default function TextField({
+  label,
+  right,
+  error,
+  className = '',
+  ...props
+}: Omit<TextInputProps, 'maxLength'> & {
+  ref?: Ref<TextInput>;
+  label: string;
+  right?: ReactNode;
+  error?: string | undefined;
+}): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Field label={label} right={right} error={error}>
+      <TextInput
+        aria-label={label}
+        className={`min-h-12 rounded-md border bg-card px-3 py-2.5 text-[1rem] text-ink ${error ? 'border-danger' : 'border-line'} ${className}`}
+        placeholderTextColor={colors.hint}
+        cursorColor={colors.primary}
+        autoComplete="off"
+        importantForAutofill="no"
+        textAlignVertical={props.multiline ? 'top' : 'center'}
+        {...props}
+      />
+    </Field>
+  );
+}

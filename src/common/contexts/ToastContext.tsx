@@ -1,0 +1,80 @@
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useRef
+} from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets
+} from 'react-native-safe-area-context';
+import Toasts from 'react-native-toast-notifications';
+import Icon from '../components/Icon';
+import Text from '../components/Text';
+import { HUES } from '../palette';
+
+const LOOKS = {
+  success: { icon: 'check-circle', hue: 'green' },
+  info: { icon: 'information', hue: 'slate' },
+  danger: { icon: 'alert-circle', hue: 'red' }
+} as const;
+
+type Tone = keyof typeof LOOKS;
+
+export type ShowToast = (message: string, tone?: Tone) => void;
+
+export const ToastContext = createContext<ShowToast | null>(null);
+
+export function ToastProvider({
+  children
+}: {
+  children: ReactNode;
+}): ReactElement {
+  const toasts = useRef<Toasts>(null);
+  const { top } = useSafeAreaInsets();
+  const { width } = useSafeAreaFrame();
+  const show = useCallback<ShowToast>((message, tone = 'success') => {
+    toasts.current?.hideAll();
+    toasts.current?.show(message, { type: tone });
+    AccessibilityInfo.announceForAccessibility(message);
+  }, []);
+
+  return (
+    <ToastContext value={show}>
+      {children}
+      {/* Touches pass through, so a toast never blocks the Back button. */}
+      <View
+        className="absolute inset-x-0 top-0"
+        style={{ pointerEvents: 'none', transform: [{ translateY: top }] }}
+      >
+        <Toasts
+          ref={toasts}
+          placement="top"
+          offset={4}
+          duration={6000}
+          swipeEnabled={false}
+          renderToast={({ message, type }) => {
+            const { icon, hue } = LOOKS[type as Tone];
+            return (
+              <View
+                role="alert"
+                className="flex-row items-center gap-3 rounded-xl px-4 py-3"
+                style={{
+                  backgroundColor: HUES[hue].deep,
+                  width: Math.min(width - 24, 600)
+                }}
+              >
+                <Icon name={icon} tone="white" />
+                <Text variant="button" tone="white" className="flex-1">
+                  {message}
+                </Text>
+              </View>
+            );
+          }}
+        />
+      </View>
+    </ToastContext>
+  );
+}

@@ -1,0 +1,4 @@
+import { SheetContext, type Sheets } from '../contexts/SheetContext';
+import { useProvided } from './useProvided';
+
+export const useSheets = (): Sheets => useProvided(SheetContext);

@@ -1,0 +1,5 @@
+import type en from '../en/create';
+
+export default {
+  title: 'Crear'
+} satisfies typeof en;

@@ -1,0 +1,5 @@
+import type en from '../en/dashboard';
+
+export default {
+  title: 'Panel'
+} satisfies typeof en;

@@ -1,0 +1,5 @@
+import type en from '../en/more';
+
+export default {
+  title: 'Más'
+} satisfies typeof en;

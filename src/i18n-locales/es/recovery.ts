@@ -1,0 +1,5 @@
+import type en from '../en/recovery';
+
+export default {
+  title: 'Amberpost'
+} satisfies typeof en;

@@ -1,0 +1,5 @@
+import type en from '../en/settings';
+
+export default {
+  title: 'Ajustes'
+} satisfies typeof en;

@@ -1,0 +1,5 @@
+import type en from '../en/timeline';
+
+export default {
+  title: 'Cronología'
+} satisfies typeof en;
