@@ -46,8 +46,8 @@ export function ToastProvider({
       {children}
       {/* Touches pass through, so a toast never blocks the Back button. */}
       <View
-        className="absolute inset-x-0 top-0"
-        style={{ pointerEvents: 'none', transform: [{ translateY: top }] }}
+        className="absolute inset-x-0"
+        style={{ pointerEvents: 'none', top }}
       >
         <Toasts
           ref={toasts}

@@ -5,6 +5,7 @@ export default {
   close: 'Close',
   delete: 'Delete',
   done: 'Done',
+  getPremium: 'Get Premium',
   gotIt: 'Got it',
   loading: 'Loading',
   percent: '{{percent}}%',

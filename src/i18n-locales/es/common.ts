@@ -7,6 +7,7 @@ export default {
   close: 'Cerrar',
   delete: 'Eliminar',
   done: 'Listo',
+  getPremium: 'Conseguir Premium',
   gotIt: 'Entendido',
   loading: 'Cargando',
   percent: '{{percent}} %',
