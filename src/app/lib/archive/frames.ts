@@ -11,7 +11,7 @@ import {
   OUTCOMES,
   PREDICTION_CATEGORIES
 } from '../predictions/kinds';
-import { PHOTO_ROLES, PROJECT_TYPES } from '../traveler/kinds';
+import { adjustmentRule, PHOTO_ROLES, PROJECT_TYPES } from '../traveler/kinds';
 
 export const LENGTH_BYTES = 4;
 export const MAX_FRAME_BYTES = 1_048_576;
@@ -102,14 +102,7 @@ export const contentFrame = z.discriminatedUnion('frame', [
     projectId: id,
     role: z.enum(PHOTO_ROLES),
     addedAt: time,
-    adjustment: z
-      .object({
-        x: z.number(),
-        y: z.number(),
-        scale: z.number().positive(),
-        degrees: z.number()
-      })
-      .nullable()
+    adjustment: adjustmentRule.nullable()
   }),
   z
     .object({

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 export const PROJECT_TYPES = [
   'fitness',
   'homeRenovation',
@@ -26,3 +28,10 @@ export interface Adjustment {
   /** Clockwise. */
   degrees: number;
 }
+
+export const adjustmentRule: z.ZodType<Adjustment, Adjustment> = z.object({
+  x: z.number(),
+  y: z.number(),
+  scale: z.number().positive(),
+  degrees: z.number()
+});
