@@ -1,8 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '~/common/ui';
+import { View } from 'react-native';
+import { LinkRow, RowGroup, Screen, ScrollBody, Text } from '~/common/ui';
+import WaxSeal from '../components/WaxSeal';
+import { useRecords } from '../hooks/useRecords';
+import { useSettings } from '../hooks/useSettings';
+import { FREE_CAPSULES } from '../lib/premium/limits';
+import { readPlanUsage } from '../lib/premium/usage';
+import {
+  BACKUP,
+  PAYWALL,
+  PREDICTIONS,
+  PRIVACY,
+  SETTINGS,
+  TRAVELER
+} from '../screens';
 
 export default function MoreScreen(): ReactElement {
   const { t } = useTranslation();
-  return <Screen title={t('more.title')} />;
+  const { navigate } = useNavigation();
+  const { premium } = useSettings();
+  const { data: usage } = useRecords(readPlanUsage);
+  const mark = premium ? undefined : t('paywall.title');
+
+  return (
+    <Screen title={t('more.title')}>
+      <ScrollBody>
+        <RowGroup title={t('more.lookAhead')}>
+          <LinkRow
+            icon="compare"
+            label={t('traveler.title')}
+            hint={t('more.travelerHint')}
+            value={mark}
+            onPress={() => navigate(TRAVELER)}
+          />
+          <LinkRow
+            icon="crystal-ball"
+            label={t('predictions.title')}
+            hint={t('more.predictionsHint')}
+            value={mark}
+            onPress={() => navigate(PREDICTIONS)}
+          />
+        </RowGroup>
+        <RowGroup title={t('more.thisPhone')}>
+          <LinkRow
+            icon="cog-outline"
+            label={t('settings.title')}
+            onPress={() => navigate(SETTINGS)}
+          />
+          <LinkRow
+            icon="backup-restore"
+            label={t('backup.title')}
+            value={mark}
+            onPress={() => navigate(BACKUP)}
+          />
+        </RowGroup>
+        <RowGroup title={t('more.app')}>
+          <LinkRow
+            icon="crown-outline"
+            label={t('paywall.title')}
+            value={
+              premium
+                ? t('more.owned')
+                : usage &&
+                  t('more.usage', { used: usage.capsules, max: FREE_CAPSULES })
+            }
+            onPress={() => navigate(PAYWALL)}
+          />
+          <LinkRow
+            icon="shield-lock-outline"
+            label={t('privacy.title')}
+            onPress={() => navigate(PRIVACY)}
+          />
+        </RowGroup>
+        <View className="items-center gap-2 pt-4">
+          <WaxSeal size={44} />
+          <Text variant="secondary" tone="hint" className="text-center">
+            {t('more.promise')}
+          </Text>
+        </View>
+      </ScrollBody>
+    </Screen>
+  );
 }

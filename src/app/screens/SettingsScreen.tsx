@@ -1,8 +1,21 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '~/common/ui';
+import { Screen, ScrollBody } from '~/common/ui';
+import AlertRows from '../components/settings/AlertRows';
+import DailyReminderRows from '../components/settings/DailyReminderRows';
+import { useAlertPermission } from '../hooks/useAlertPermission';
 
 export default function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
-  return <Screen title={t('settings.title')} />;
+  const permission = useAlertPermission();
+  return (
+    <Screen title={t('settings.title')}>
+      <ScrollBody>
+        <DailyReminderRows
+          silenced={permission !== undefined && permission !== 'granted'}
+        />
+        {permission && <AlertRows permission={permission} />}
+      </ScrollBody>
+    </Screen>
+  );
 }

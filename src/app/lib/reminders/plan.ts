@@ -2,6 +2,7 @@ import { setHours } from 'date-fns';
 import { millisecondsInHour } from 'date-fns/constants';
 import type { Settings } from '../settings/settings';
 import { dayStart } from '../time/days';
+import { parseTime, type TimeOfDay } from './timeOfDay';
 
 /** iOS keeps 64 requests and drops the rest. */
 export const MAX_DATED_ALERTS = 60;
@@ -37,7 +38,7 @@ export interface ReminderPlan {
   upcoming: DatedAlert[];
   /** Due, but perhaps not delivered yet: neither scheduled nor cancelled. */
   inFlight: DatedAlert[];
-  daily: { hour: number; minute: number } | null;
+  daily: TimeOfDay | null;
 }
 
 const alertFor = (kind: DatedKind, id: string, fireAt: number): DatedAlert => ({
@@ -70,7 +71,6 @@ export function planReminders(
       )
     )
   ].sort((a, b) => a.fireAt - b.fireAt || (a.id < b.id ? -1 : 1));
-  const [hour = 0, minute = 0] = settings.reminderTime.split(':').map(Number);
   return {
     upcoming: alerts
       .filter(({ fireAt }) => fireAt > now)
@@ -78,6 +78,6 @@ export function planReminders(
     inFlight: alerts.filter(
       ({ fireAt }) => fireAt <= now && fireAt > now - DELIVERY_GRACE_MS
     ),
-    daily: settings.dailyReminder ? { hour, minute } : null
+    daily: settings.dailyReminder ? parseTime(settings.reminderTime) : null
   };
 }
