@@ -1,5 +1,5 @@
 // What goes into a backup or an export. Other writes must wait meanwhile.
-import { count, desc, eq, ne, type SQL, sql } from 'drizzle-orm';
+import { count, desc, eq, exists, ne, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import {
   countFrames,
@@ -70,6 +70,7 @@ export async function forEachRow<Row>(
 export const placeOf = ({ table, id }: SealedFile): Place =>
   `${table}/${id}/file`;
 
+/** The draft's attachments have no capsule yet, and stay out. */
 async function listMedia(
   journal: Journal,
   capsuleId: string | null
@@ -82,7 +83,14 @@ async function listMedia(
         .select()
         .from(attachments)
         .where(
-          capsuleId === null ? undefined : eq(attachments.capsuleId, capsuleId)
+          capsuleId === null
+            ? exists(
+                db
+                  .select({ id: capsules.id })
+                  .from(capsules)
+                  .where(eq(capsules.id, attachments.capsuleId))
+              )
+            : eq(attachments.capsuleId, capsuleId)
         )
         .orderBy(attachments.capsuleId, attachments.position),
     row =>
