@@ -4,8 +4,10 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { JournalProvider } from './app/contexts/JournalContext';
 import { LocaleProvider } from './app/contexts/LocaleContext';
+import { LockProvider } from './app/contexts/LockContext';
 import { type Handed, ServicesProvider } from './app/contexts/ServicesContext';
 import { SettingsProvider } from './app/contexts/SettingsContext';
+import LockScreen from './app/screens/LockScreen';
 import RecoveryScreen from './app/screens/RecoveryScreen';
 import Shell from './app/Shell';
 import { Overlays, ThemeProvider } from './common/ui';
@@ -25,7 +27,9 @@ function Launcher(): ReactElement {
       )}
     >
       <SettingsProvider>
-        <Shell />
+        <LockProvider renderCover={state => <LockScreen state={state} />}>
+          <Shell />
+        </LockProvider>
       </SettingsProvider>
     </JournalProvider>
   );

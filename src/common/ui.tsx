@@ -31,6 +31,7 @@ export {
   default as Touchable,
   type TouchableProps
 } from './components/Touchable';
+export { Curtain } from './contexts/CurtainContext';
 export { ThemeProvider } from './contexts/ThemeContext';
 export { useConfirm } from './hooks/useConfirm';
 export { usePress } from './hooks/usePress';

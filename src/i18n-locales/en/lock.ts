@@ -1,3 +1,13 @@
 export default {
-  title: 'Amberpost is locked'
+  title: 'Amberpost is locked',
+  cover: 'Amberpost',
+  reason: 'Unlock Amberpost',
+  passcodeReason: 'Unlock Amberpost with this phone’s passcode',
+  failed: 'Your phone could not confirm that it is you.',
+  usePasscode: 'Use device passcode',
+  notEnrolled:
+    'No face or fingerprint is available on this phone. Use its passcode instead.',
+  noPasscode:
+    'This phone no longer has a passcode, so Amberpost cannot check who is holding it. Set one in system settings and the lock will work again.',
+  continue: 'Continue'
 };

@@ -1,5 +1,15 @@
 import type en from '../en/lock';
 
 export default {
-  title: 'Amberpost está bloqueado'
+  title: 'Amberpost está bloqueado',
+  cover: 'Amberpost',
+  reason: 'Desbloquea Amberpost',
+  passcodeReason: 'Desbloquea Amberpost con el código de este teléfono',
+  failed: 'El teléfono no pudo confirmar que eres tú.',
+  usePasscode: 'Usar el código del teléfono',
+  notEnrolled:
+    'Este teléfono no tiene disponible ningún rostro ni huella. Usa su código.',
+  noPasscode:
+    'Este teléfono ya no tiene código, así que Amberpost no puede comprobar quién lo usa. Crea uno en los ajustes del sistema y el bloqueo volverá a funcionar.',
+  continue: 'Continuar'
 } satisfies typeof en;
