@@ -19,7 +19,11 @@ export interface Sheets {
    */
   show<Result = void>(
     render: (close: (result?: Result) => void) => ReactElement,
-    options?: { dismissable: boolean }
+    options?: {
+      dismissable: boolean;
+      /** Answers Android's Back where the sheet cannot simply be dismissed. */
+      onBack?: () => void;
+    }
   ): Promise<Result | undefined>;
   /** Dismisses every sheet that the owner could dismiss. */
   dismissAll(): void;
@@ -30,6 +34,7 @@ interface Layer {
   content: ReactElement;
   open: boolean;
   dismiss: (() => void) | null;
+  onBack: (() => void) | undefined;
   onClosed: () => void;
 }
 
@@ -56,7 +61,7 @@ export function SheetProvider({
     };
     return {
       dismissAll: () => closeWhere(layer => layer.dismiss !== null),
-      show: (render, { dismissable } = { dismissable: true }) =>
+      show: (render, { dismissable, onBack } = { dismissable: true }) =>
         new Promise(resolve => {
           const key = nextKey++;
           // The first answer stands, whatever is tapped while the sheet leaves.
@@ -70,6 +75,7 @@ export function SheetProvider({
             content: render(close),
             open: true,
             dismiss: dismissable ? () => close() : null,
+            onBack,
             onClosed() {
               setLayers(all => all.filter(other => other.key !== key));
               if (answer) answer();
@@ -123,7 +129,7 @@ function SheetLayer({ layer }: { layer: Layer }): ReactElement {
       backdropOpacity={dark ? 0.6 : 0.3}
       useNativeDriver
       style={{ margin: 0 }}
-      onBackButtonPress={handleDismiss}
+      onBackButtonPress={layer.onBack ?? handleDismiss}
       onModalShow={() => setShown(true)}
       onModalHide={layer.onClosed}
     >

@@ -8,7 +8,7 @@ import {
 import { toCapsuleRow } from '../capsules/capsules';
 import { type CapsuleFields, capsuleRules } from '../capsules/rules';
 import { Failure, unlessDamaged } from '../failure';
-import { enforce } from '../input';
+import { enforce, isBlank } from '../input';
 import type { Job } from '../job';
 import type { Journal } from '../journal/journal';
 import { takeIn } from '../media/intake';
@@ -25,7 +25,12 @@ export interface Draft {
   /** Null when they are damaged. The attachments may still be sound. */
   fields: CapsuleFields | null;
   attachments: Attachment[];
+  /** Whether replacing it would lose something that the owner put there. */
+  hasOwnContent: boolean;
 }
+
+/** `suggested` marks fields that the app filled in. The first save drops it. */
+type StoredFields = CapsuleFields & { suggested?: true };
 
 const inDraft = (db: Db): SQL =>
   inArray(attachments.capsuleId, db.select({ id: drafts.id }).from(drafts));
@@ -33,13 +38,20 @@ const inDraft = (db: Db): SQL =>
 export async function loadDraft(journal: Journal): Promise<Draft | null> {
   const [row] = await journal.read(db => db.select().from(drafts));
   if (!row) return null;
-  return {
-    id: row.id,
-    fields: await unlessDamaged(
-      unsealField<CapsuleFields>(journal, `drafts/${row.id}/fields`, row.fields)
-    ),
-    attachments: await listAttachments(journal, row.id)
+  const { id } = row;
+  const attached = await listAttachments(journal, id);
+  const draft = {
+    id,
+    attachments: attached,
+    hasOwnContent: attached.length > 0
   };
+  const stored = await unlessDamaged(
+    unsealField<StoredFields>(journal, `drafts/${id}/fields`, row.fields)
+  );
+  if (!stored) return { ...draft, fields: null };
+  const { suggested, ...fields } = stored;
+  draft.hasOwnContent ||= !suggested && !isBlank(fields.title + fields.body);
+  return { ...draft, fields };
 }
 
 async function replaceDraft(
@@ -58,7 +70,7 @@ async function replaceDraft(
 /** Starts a draft in place of any other, and gives its id. */
 export async function startDraft(
   journal: Journal,
-  fields: CapsuleFields
+  fields: StoredFields
 ): Promise<string> {
   const id = journal.services.ciphers.randomId();
   await replaceDraft(journal, {
