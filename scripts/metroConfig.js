@@ -5,13 +5,15 @@ const { withNativeWind } = require('nativewind/metro');
 const root = path.join(__dirname, '..');
 
 /** The same bundler settings for every entry folder. */
-module.exports = entryFolder =>
-  withNativeWind(
-    { ...getDefaultConfig(entryFolder), watchFolders: [root] },
-    {
-      input: path.join(root, 'global.css'),
-      configPath: path.join(root, 'tailwind.config.ts'),
-      inlineRem: 16,
-      disableTypeScriptGeneration: true
-    }
-  );
+module.exports = entryFolder => {
+  const config = getDefaultConfig(entryFolder);
+  config.watchFolders = [root];
+  // In a browser, expo-sqlite is SQLite compiled to WebAssembly.
+  config.resolver.assetExts.push('wasm');
+  return withNativeWind(config, {
+    input: path.join(root, 'global.css'),
+    configPath: path.join(root, 'tailwind.config.ts'),
+    inlineRem: 16,
+    disableTypeScriptGeneration: true
+  });
+};

@@ -34,6 +34,11 @@ export interface HandsetState {
   store: 'working' | 'unreachable' | 'cancels' | 'refuses';
   purchased: boolean;
   enrollment: Enrollment;
+  /** What the owner does at a share sheet or a folder picker. */
+  shareSheet: 'saves' | 'cancels';
+  textScale: 1 | 2;
+  /** Whether the dev panel or its handle is on screen. */
+  showsPanel: boolean;
   awakeHolds: number;
   shieldHolds: number;
   /** The system settings page that the app opened last. */
@@ -67,6 +72,9 @@ const NEW_HANDSET: HandsetState = {
   store: 'working',
   purchased: false,
   enrollment: 'biometric',
+  shareSheet: 'saves',
+  textScale: 1,
+  showsPanel: true,
   awakeHolds: 0,
   shieldHolds: 0,
   settingsPage: null

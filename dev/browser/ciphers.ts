@@ -1,0 +1,64 @@
+import type { Ciphers, GcmParams } from '~/app/lib/services/ciphers';
+
+const KEY_BYTES = 32;
+const TAG_BYTES = 16;
+
+const decoder = new TextDecoder();
+
+/** The app never shares memory with a worker, which is all the types fear. */
+export const unshared = (bytes: Uint8Array): Uint8Array<ArrayBuffer> =>
+  bytes as Uint8Array<ArrayBuffer>;
+
+async function runGcm(
+  direction: 'encrypt' | 'decrypt',
+  { key, nonce, associatedData }: GcmParams,
+  input: Uint8Array
+): Promise<Uint8Array> {
+  const output = await crypto.subtle[direction](
+    {
+      name: 'AES-GCM',
+      iv: unshared(nonce),
+      additionalData: unshared(associatedData)
+    },
+    await crypto.subtle.importKey('raw', unshared(key), 'AES-GCM', false, [
+      direction
+    ]),
+    unshared(input)
+  );
+  return new Uint8Array(output);
+}
+
+export const ciphers: Ciphers = {
+  randomBytes: length => crypto.getRandomValues(new Uint8Array(length)),
+  randomId: () => crypto.randomUUID(),
+  decodeText: bytes => decoder.decode(bytes),
+
+  async encrypt(params, plaintext) {
+    const sealed = await runGcm('encrypt', params, plaintext);
+    return {
+      ciphertext: sealed.subarray(0, -TAG_BYTES),
+      tag: sealed.subarray(-TAG_BYTES)
+    };
+  },
+
+  async decrypt(params, { ciphertext, tag }) {
+    if (tag.length !== TAG_BYTES || params.key.length !== KEY_BYTES) {
+      return null;
+    }
+    const sealed = new Uint8Array(ciphertext.length + TAG_BYTES);
+    sealed.set(ciphertext);
+    sealed.set(tag, ciphertext.length);
+    return runGcm('decrypt', params, sealed).catch(() => null);
+  },
+
+  async deriveKey(secret, salt, iterations) {
+    const bits = await crypto.subtle.deriveBits(
+      { name: 'PBKDF2', hash: 'SHA-256', salt: unshared(salt), iterations },
+      await crypto.subtle.importKey('raw', unshared(secret), 'PBKDF2', false, [
+        'deriveBits'
+      ]),
+      8 * KEY_BYTES
+    );
+    return new Uint8Array(bits);
+  }
+};

@@ -1,0 +1,46 @@
+import type { Services } from '~/app/lib/services';
+import { passTime } from '../handset/clock';
+import { createHandset, type Handset } from '../handset/handset';
+import { tapAlert } from '../handset/notifier';
+import { HANDSET_KEY } from './storage';
+
+const TICK_MS = 1000;
+
+declare global {
+  interface Window {
+    services: Services;
+    handset: Handset & {
+      pass(milliseconds: number): void;
+      tapAlert(id: string): void;
+    };
+  }
+}
+
+/** The phone as the last page left it, with the app freshly launched. */
+export function restoreHandset(): Handset {
+  const handset = createHandset({
+    ...JSON.parse(localStorage.getItem(HANDSET_KEY) ?? '{}'),
+    presence: 'active',
+    awakeHolds: 0,
+    shieldHolds: 0
+  });
+  handset.subscribe(() => {
+    const state = handset.get();
+    localStorage.setItem(HANDSET_KEY, JSON.stringify(state));
+    // The app sizes its text, and nothing else, in rem.
+    document.documentElement.style.fontSize = `${100 * state.textScale}%`;
+  });
+  handset.set({});
+  // Real time passes too, and listeners deliver the alerts that fall due.
+  setInterval(() => handset.set({}), TICK_MS);
+  return handset;
+}
+
+export function exposeToTests(handset: Handset, services: Services): void {
+  window.services = services;
+  window.handset = {
+    ...handset,
+    pass: milliseconds => passTime(handset, milliseconds),
+    tapAlert: id => tapAlert(handset, id)
+  };
+}

@@ -1,0 +1,69 @@
+import { captureRef } from 'react-native-view-shot';
+import type { Handed } from '~/app/contexts/ServicesContext';
+import { sql } from '~/device/sql';
+import Video from '~/device/Video';
+import { createClock } from '../handset/clock';
+import type { Handset } from '../handset/handset';
+import { createKeystore } from '../handset/keystore';
+import { createNotifier } from '../handset/notifier';
+import { createTestStore } from '../handset/store';
+import { createSystem } from '../handset/system';
+import { createBiometrics } from './biometrics';
+import { createCamera } from './Camera';
+import { ciphers } from './ciphers';
+import DateTimePicker from './DateTimePicker';
+import { createBrowserFiles } from './files';
+import { createMedia } from './media';
+import { region } from './region';
+import { createSharing } from './sharing';
+import { createRecorder, voicePlayer } from './voice';
+
+/** Unlike a timer, a message is not slowed down in a hidden tab. */
+const breathe = (): Promise<void> =>
+  new Promise(resolve => {
+    const { port1, port2 } = new MessageChannel();
+    port1.onmessage = () => {
+      port1.close();
+      resolve();
+    };
+    port2.postMessage(null);
+  });
+
+export function createStandIns(handset: Handset): Handed {
+  const clock = createClock(handset);
+  const files = createBrowserFiles(handset);
+  return {
+    services: {
+      ciphers,
+      clock,
+      files,
+      sql,
+      voicePlayer,
+      biometrics: createBiometrics(handset),
+      keystore: createKeystore(handset),
+      media: createMedia(handset, files),
+      notifier: createNotifier(handset, clock),
+      purchases: createTestStore(handset),
+      recorder: createRecorder(handset, files, clock),
+      sharing: createSharing(handset, files),
+      system: createSystem(handset, {
+        region,
+        breathe,
+        reload: async () => location.reload()
+      })
+    },
+    views: {
+      Camera: createCamera(handset, files),
+      DateTimePicker,
+      Video,
+      async capture(view) {
+        const jpeg = await captureRef(view, {
+          format: 'jpg',
+          quality: 0.92,
+          result: 'data-uri'
+        });
+        return files.takeCopy(await (await fetch(jpeg)).blob());
+      }
+    }
+  };
+}

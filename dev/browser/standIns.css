@@ -1,0 +1,105 @@
+:root {
+  color-scheme: light dark;
+  --dev-text: #1c1917;
+  --dev-muted: #57534e;
+  --dev-surface: #fff;
+  --dev-fill: #efedeb;
+  --dev-line: #d6d3d1;
+  --dev-accent: #0a5dc2;
+}
+
+@media (prefers-color-scheme: dark) {
+  :root {
+    --dev-text: #f5f5f4;
+    --dev-muted: #b8b2ad;
+    --dev-surface: #242221;
+    --dev-fill: #383533;
+    --dev-line: #4a4643;
+    --dev-accent: #7db7ff;
+  }
+}
+
+.dev-viewfinder {
+  position: absolute;
+  inset: 0;
+  width: 100%;
+  height: 100%;
+  object-fit: cover;
+  background: #000;
+}
+
+.dev-viewfinder[data-facing='front'] {
+  transform: scaleX(-1);
+}
+
+.dev-picker {
+  box-sizing: border-box;
+  min-width: 44px;
+  max-width: 100%;
+  min-height: 44px;
+  padding: 0 10px;
+  border: 0;
+  border-radius: 8px;
+  background: var(--dev-fill);
+  color: var(--dev-text);
+  font-family: system-ui, sans-serif;
+  font-size: 1rem;
+}
+
+.dev-prompt {
+  width: 270px;
+  margin: auto;
+  padding: 20px 0 0;
+  border: 0;
+  border-radius: 16px;
+  background: var(--dev-surface);
+  color: var(--dev-text);
+  font:
+    16px/1.35 system-ui,
+    sans-serif;
+  text-align: center;
+}
+
+.dev-prompt::backdrop {
+  background: rgb(0 0 0 / 35%);
+}
+
+.dev-prompt h2 {
+  margin: 0;
+  font-size: 17px;
+  font-weight: 600;
+}
+
+.dev-prompt p {
+  margin: 6px 16px 16px;
+  color: var(--dev-muted);
+  font-size: 13px;
+}
+
+.dev-prompt input {
+  width: 140px;
+  height: 44px;
+  border: 0;
+  border-radius: 8px;
+  background: var(--dev-fill);
+  font-size: 24px;
+  letter-spacing: 8px;
+  text-align: center;
+}
+
+.dev-prompt button {
+  display: block;
+  width: 100%;
+  height: 46px;
+  border: 0;
+  border-top: 1px solid var(--dev-line);
+  background: none;
+  color: var(--dev-accent);
+  font: inherit;
+  outline-offset: -4px;
+  cursor: pointer;
+}
+
+.dev-prompt button:hover {
+  background: var(--dev-fill);
+}

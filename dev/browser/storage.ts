@@ -1,0 +1,19 @@
+// What the simulated phone keeps in localStorage. Browser tests write it too.
+import type { SampleSize } from '../samples/sizes';
+
+export const HANDSET_KEY = 'amberpost.handset';
+export const SETUP_KEY = 'amberpost.setup';
+
+/** Done once at the next launch, before the app opens its database. */
+export interface Setup {
+  erase?: boolean;
+  /** The wall time at which the app launches. */
+  now?: number;
+  /** The id of the alert whose tap launches the app. */
+  tappedAlert?: string;
+  premium?: boolean;
+  biometricLock?: boolean;
+  /** A named size, or that many capsules without media. */
+  samples?: SampleSize | number;
+  damage?: 'unreadableDatabase' | 'newerDatabase' | 'storedFile';
+}

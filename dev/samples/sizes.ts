@@ -1,0 +1,1 @@
+export type SampleSize = 'month' | 'fiveYears' | 'tenThousand';
