@@ -24,6 +24,7 @@ export { default as Screen } from './components/Screen';
 export { default as ScrollBody } from './components/ScrollBody';
 export { default as Sheet } from './components/Sheet';
 export { default as Skeleton } from './components/Skeleton';
+export { default as TabBar } from './components/TabBar';
 export { default as Tag } from './components/Tag';
 export { default as Text } from './components/Text';
 export { default as TextField } from './components/TextField';
@@ -34,6 +35,7 @@ export {
 export { Curtain } from './contexts/CurtainContext';
 export { ThemeProvider } from './contexts/ThemeContext';
 export { useConfirm } from './hooks/useConfirm';
+export { useNotice } from './hooks/useNotice';
 export { usePress } from './hooks/usePress';
 export { useProvided } from './hooks/useProvided';
 export { useSheets } from './hooks/useSheets';

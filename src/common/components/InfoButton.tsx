@@ -1,41 +1,32 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSheets } from '../hooks/useSheets';
-import Button from './Button';
+import { useNotice } from '../hooks/useNotice';
+import type { ColorToken } from '../palette';
 import type { IconName } from './Icon';
 import IconButton from './IconButton';
-import Sheet from './Sheet';
-import Text from './Text';
 
 /** The (i) beside a label, which explains it in a sheet. */
 export default function InfoButton({
   title,
   text,
-  icon = 'information-outline'
+  icon = 'information-outline',
+  tone = 'primary'
 }: {
   title: string;
   text: string;
   icon?: IconName;
+  tone?: ColorToken;
 }): ReactElement {
   const { t } = useTranslation();
-  const { show } = useSheets();
-  const handlePress = (): Promise<unknown> =>
-    show(close => (
-      <Sheet
-        title={title}
-        icon={icon}
-        actions={<Button label={t('common.gotIt')} onPress={() => close()} />}
-      >
-        <Text tone="muted">{text}</Text>
-      </Sheet>
-    ));
+  const notice = useNotice();
   return (
     <IconButton
       icon="information-outline"
       size={18}
+      tone={tone}
       label={t('common.about', { topic: title })}
       className="-my-3"
-      onPress={handlePress}
+      onPress={() => notice({ title, icon, message: text })}
     />
   );
 }

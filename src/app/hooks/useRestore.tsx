@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { useNotice, useSheets, useToast } from '~/common/ui';
+import RestoreSheet from '../components/backup/RestoreSheet';
+import type { UnlockedFile } from '../lib/backup/archiveFile';
+import { restoreFile, type RestoreMode } from '../lib/backup/restore';
+import { countRecords } from '../lib/journal/contents';
+import type { Journal } from '../lib/journal/journal';
+import type { Recover } from '../lib/journal/launch';
+import { useAttempt } from './useAttempt';
+import { useJob } from './useJob';
+import { usePickedArchive } from './usePickedArchive';
+
+type Target = { journal: Journal } | { recover: Recover };
+
+/**
+ * Restore and import, from picking the file on: its content decides which.
+ * Gives true once something has come in.
+ */
+export function useRestore(): (target: Target) => Promise<boolean> {
+  const { t } = useTranslation();
+  const { show } = useSheets();
+  const attempt = useAttempt();
+  const notice = useNotice();
+  const runJob = useJob();
+  const toast = useToast();
+  const withPickedArchive = usePickedArchive();
+
+  return async target => {
+    let restored = false;
+    const bringIn = async (file: UnlockedFile): Promise<void> => {
+      const flow = file.summary.kind === 'export' ? 'import' : 'restore';
+      const onPhone =
+        'journal' in target ? await target.journal.read(countRecords) : null;
+      if (flow === 'import' && !onPhone) {
+        return notice({
+          title: t('backup.restore.failed'),
+          icon: 'import',
+          message: t('backup.import.notNow')
+        });
+      }
+      const mode = await show<RestoreMode>(close => (
+        <RestoreSheet
+          summary={file.summary}
+          onPhone={onPhone}
+          onChosen={close}
+        />
+      ));
+      if (!mode) return;
+
+      await runJob(t(`backup.${flow}.working`), job => {
+        const into = (journal: Journal): Promise<void> =>
+          restoreFile(journal, file, mode, job);
+        return 'journal' in target
+          ? into(target.journal)
+          : target.recover(into);
+      });
+      restored = true;
+      toast(t(`backup.${flow}.done`));
+    };
+    await attempt(() => withPickedArchive(bringIn), t('backup.restore.failed'));
+    return restored;
+  };
+}
