@@ -1,6 +1,5 @@
 import { captureRef } from 'react-native-view-shot';
 import type { Handed } from '~/app/contexts/ServicesContext';
-import { sql } from '~/device/sql';
 import Video from '~/device/Video';
 import { createClock } from '../handset/clock';
 import type { Handset } from '../handset/handset';
@@ -16,6 +15,7 @@ import { createBrowserFiles } from './files';
 import { createMedia } from './media';
 import { region } from './region';
 import { createSharing } from './sharing';
+import { sql } from './sql';
 import { createRecorder, voicePlayer } from './voice';
 
 /** Unlike a timer, a message is not slowed down in a hidden tab. */
