@@ -1,6 +1,7 @@
 export { default as Button } from './components/Button';
 export { default as Card } from './components/Card';
 export { default as Chip, ChipGroup } from './components/Chip';
+export { default as ChoiceField } from './components/ChoiceField';
 export { default as ColorCard } from './components/ColorCard';
 export { default as Concealed } from './components/Concealed';
 export { default as EmptyState } from './components/EmptyState';

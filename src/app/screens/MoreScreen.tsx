@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LinkRow, RowGroup, Screen, ScrollBody, Text } from '~/common/ui';
 import WaxSeal from '../components/WaxSeal';
+import { useJournal } from '../hooks/useJournal';
 import { useRecords } from '../hooks/useRecords';
+import { useRestore } from '../hooks/useRestore';
 import { useSettings } from '../hooks/useSettings';
 import { FREE_CAPSULES } from '../lib/premium/limits';
 import { readPlanUsage } from '../lib/premium/usage';
@@ -22,6 +24,8 @@ export default function MoreScreen(): ReactElement {
   const { navigate } = useNavigation();
   const { premium } = useSettings();
   const { data: usage } = useRecords(readPlanUsage);
+  const journal = useJournal();
+  const restore = useRestore();
   const mark = premium ? undefined : t('paywall.title');
 
   return (
@@ -54,6 +58,11 @@ export default function MoreScreen(): ReactElement {
             label={t('backup.title')}
             value={mark}
             onPress={() => navigate(BACKUP)}
+          />
+          <LinkRow
+            icon="import"
+            label={t('backup.import.row')}
+            onPress={() => restore({ journal })}
           />
         </RowGroup>
         <RowGroup title={t('more.app')}>

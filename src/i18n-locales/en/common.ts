@@ -7,6 +7,12 @@ export default {
   done: 'Done',
   getPremium: 'Get Premium',
   gotIt: 'Got it',
+  leave: {
+    title: 'Discard this?',
+    message: 'What you have entered here is not saved yet.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing'
+  },
   loading: 'Loading',
   percent: '{{percent}}%',
   retry: 'Retry',

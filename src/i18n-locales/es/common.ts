@@ -9,6 +9,12 @@ export default {
   done: 'Listo',
   getPremium: 'Conseguir Premium',
   gotIt: 'Entendido',
+  leave: {
+    title: '¿Descartar?',
+    message: 'Lo que has puesto aquí aún no está guardado.',
+    confirmLabel: 'Descartar',
+    cancelLabel: 'Seguir editando'
+  },
   loading: 'Cargando',
   percent: '{{percent}} %',
   retry: 'Reintentar',
