@@ -1,5 +1,9 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 import type { Sql, SqlValue } from '~/app/lib/services/sql';
+import { bareBytes } from './bytes';
+
+const bindable = (value: SqlValue): SqlValue =>
+  ArrayBuffer.isView(value) ? bareBytes(value) : value;
 
 export const sql: Sql = {
   async open(name) {
@@ -10,10 +14,9 @@ export const sql: Sql = {
         const statement = await database.prepareAsync(source);
         try {
           // Raw rows keep both of two joined columns that share a name.
-          const result =
-            await statement.executeForRawResultAsync<Record<string, SqlValue>>(
-              params
-            );
+          const result = await statement.executeForRawResultAsync<
+            Record<string, SqlValue>
+          >(params.map(bindable));
           return await result.getAllAsync();
         } finally {
           await statement.finalizeAsync();

@@ -1,0 +1,9 @@
+import { getCalendars } from 'expo-localization';
+import type { Clock } from '~/app/lib/services/clock';
+
+export const clock: Clock = {
+  now: () => Date.now(),
+  uptime: () => performance.now(),
+  // `Date` and `Intl` keep the zone that the app started in.
+  timeZone: () => getCalendars()[0].timeZone ?? 'UTC'
+};

@@ -1,0 +1,74 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Platform, Share } from 'react-native';
+import { randomUUID } from 'react-native-quick-crypto';
+import { removeQuietly, requireSpace } from '~/app/lib/bytes/fileStreams';
+import type { Sharing } from '~/app/lib/services/sharing';
+import { encodedUri, files, INBOX } from './files';
+
+const CANCELLED = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
+const NAME_TAKEN = ['ERR_DESTINATION_ALREADY_EXISTS'];
+
+/** Gives null for the native errors that are answers, not faults. */
+const unless = <T>(codes: string[], work: Promise<T>): Promise<T | null> =>
+  work.catch((error: { code: string }) => {
+    if (codes.includes(error.code)) return null;
+    throw error;
+  });
+
+async function copyIfNameIsFree(
+  file: File,
+  folder: Directory
+): Promise<boolean> {
+  // Android's folders have no paths to look at: only the copy can tell.
+  if (Platform.OS === 'ios' && new File(folder, file.name).exists) return false;
+  const copied = file.copy(folder).then(() => true);
+  return (await unless(NAME_TAKEN, copied)) ?? false;
+}
+
+export const sharing: Sharing = {
+  async shareFile(uri, mimeType) {
+    await shareAsync(encodedUri(uri), { mimeType });
+    return { stillNeeded: Platform.OS === 'android' };
+  },
+
+  async shareText(message) {
+    await Share.share({ message });
+  },
+
+  async saveToFolder(uri) {
+    const folder = await unless(CANCELLED, Directory.pickDirectoryAsync());
+    if (!folder) return 'cancelled';
+    // A copy takes its source's name, so the source is renamed meanwhile.
+    const file = new File(uri);
+    const { base, name, ext } = Paths.parse(file);
+    try {
+      for (let copy = 2; !(await copyIfNameIsFree(file, folder)); copy++) {
+        file.rename(`${name}-${copy}${ext}`);
+      }
+      return 'saved';
+    } finally {
+      if (file.name !== base) file.rename(base);
+    }
+  },
+
+  async pickFile() {
+    // The library's own copy would block the screen. iOS has already made one.
+    const { assets } = await getDocumentAsync({ copyToCacheDirectory: false });
+    const picked = assets?.[0];
+    if (!picked) return null;
+    if (Platform.OS === 'ios') return picked.uri;
+
+    await requireSpace(files, picked.size ?? 0);
+    await files.makeFolder(INBOX);
+    const uri = `${INBOX}/${randomUUID()}`;
+    try {
+      await new File(picked.uri).copy(new File(uri));
+      return uri;
+    } catch (error) {
+      await removeQuietly(files, uri);
+      throw error;
+    }
+  }
+};
