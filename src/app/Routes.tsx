@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement, ReactNode } from 'react';
 import { Concealed } from '~/common/ui';
 import HomeTabBar from './components/HomeTabBar';
+import { useInterruptedPick } from './hooks/useInterruptedPick';
 import { HOME, type StackParams, type TabParams, TIMELINE } from './screens';
 import TimelineScreen from './screens/TimelineScreen';
 
@@ -41,6 +42,7 @@ function TabScene({ children }: { children: ReactNode }): ReactElement {
 }
 
 function Home(): ReactElement {
+  useInterruptedPick();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}

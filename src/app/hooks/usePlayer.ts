@@ -18,6 +18,8 @@ interface Player {
 /** Stops the one player that may make a sound. */
 let stopCurrent: (() => void) | null = null;
 
+export const stopPlaying = (): void => stopCurrent?.();
+
 /**
  * What voice and video share. `stop`, which must be stable, is called when
  * another player starts, or when the screen or the app goes out of view.

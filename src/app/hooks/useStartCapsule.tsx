@@ -30,7 +30,8 @@ export function useStartCapsule(): StartCapsule {
           : 'startOver';
         if (!choice) return;
         if (choice === 'startOver') await suggestDraft(journal, fields);
-        navigation.navigate(COMPOSE);
+        // Back to a form that is open already: two would overwrite each other.
+        navigation.navigate(COMPOSE, undefined, { pop: true });
       }),
     [attempt, journal, navigation, show]
   );

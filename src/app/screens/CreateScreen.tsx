@@ -1,8 +1,49 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '~/common/ui';
+import { View } from 'react-native';
+import {
+  Card,
+  Icon,
+  IconBadge,
+  Screen,
+  ScrollBody,
+  Text,
+  Touchable
+} from '~/common/ui';
+import DraftCard from '../components/create/DraftCard';
+import RitualCard from '../components/create/RitualCard';
+import { useStartCapsule } from '../hooks/useStartCapsule';
+import { type TemplateId, TEMPLATES } from '../lib/capsules/templates';
 
 export default function CreateScreen(): ReactElement {
   const { t } = useTranslation();
-  return <Screen title={t('create.title')} />;
+  const startCapsule = useStartCapsule();
+  return (
+    <Screen title={t('create.title')}>
+      <ScrollBody>
+        <DraftCard />
+        <Touchable
+          aria-label={`${t('create.blank.name')}. ${t('create.blank.hint')}`}
+          onPress={() => startCapsule()}
+        >
+          <Card className="flex-row items-center">
+            <IconBadge hue="slate" icon="pencil" />
+            <View className="flex-1">
+              <Text variant="strong">{t('create.blank.name')}</Text>
+              <Text variant="secondary" tone="muted">
+                {t('create.blank.hint')}
+              </Text>
+            </View>
+            <Icon name="chevron-right" tone="hint" />
+          </Card>
+        </Touchable>
+        <Text variant="label" tone="muted" level={2} className="pt-2">
+          {t('create.rituals')}
+        </Text>
+        {(Object.keys(TEMPLATES) as TemplateId[]).map(id => (
+          <RitualCard key={id} id={id} />
+        ))}
+      </ScrollBody>
+    </Screen>
+  );
 }

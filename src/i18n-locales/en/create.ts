@@ -41,11 +41,11 @@ export default {
     discardMessage:
       'The draft and everything attached to it will be erased. This cannot be undone.',
     discarded: 'Draft discarded',
-    saved: 'Draft saved',
+    saving: 'Saving…',
+    saved: 'Saved',
     saveFailed: 'Your latest changes are not saved. {{reason}}',
     damaged:
-      'The words of this draft were damaged and cannot be shown. Its attachments are below.',
-    pickRecovered: 'What you picked is in your draft, under Create.'
+      'The words of this draft were damaged and cannot be shown. Its attachments are below.'
   },
   clash: {
     title: 'You have a draft',
@@ -60,6 +60,7 @@ export default {
     letter: 'Letter',
     letterHint: 'Dear future me,',
     category: 'Category',
+    until: 'Locked until {{date}}',
     seal: 'Seal'
   },
   unlock: {
@@ -82,7 +83,6 @@ export default {
     sources: { photos: 'Library', camera: 'Camera', microphone: 'Voice' },
     encrypting: 'Encrypting',
     kinds: { photo: 'Photo', video: 'Video', audio: 'Voice note' },
-    numbered: '{{kind}} {{number}}',
     remove: 'Remove {{name}}',
     removeTitle: 'Remove attachment',
     removeMessage:
@@ -106,7 +106,7 @@ export default {
   sealed: {
     title: 'Sealed',
     until: 'Until {{date}}',
-    toast: 'Capsule sealed. It opens on {{date}}.'
+    toast: 'Capsule sealed until {{date}}'
   },
   exactAlarms: {
     title: 'Alerts on time',

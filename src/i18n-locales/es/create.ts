@@ -43,11 +43,11 @@ export default {
     discardMessage:
       'Se eliminarán el borrador y todos sus adjuntos. No se puede deshacer.',
     discarded: 'Borrador descartado',
+    saving: 'Guardando…',
     saved: 'Guardado',
     saveFailed: 'Tus últimos cambios no están guardados. {{reason}}',
     damaged:
-      'El texto de este borrador se dañó y no se puede mostrar. Sus adjuntos están más abajo.',
-    pickRecovered: 'Lo que elegiste está en tu borrador, en Crear.'
+      'El texto de este borrador se dañó y no se puede mostrar. Sus adjuntos están más abajo.'
   },
   clash: {
     title: 'Tienes un borrador',
@@ -62,6 +62,7 @@ export default {
     letter: 'Carta',
     letterHint: 'Hola, yo del futuro:',
     category: 'Categoría',
+    until: 'Cerrada hasta el {{date}}',
     seal: 'Sellar'
   },
   unlock: {
@@ -84,7 +85,6 @@ export default {
     sources: { photos: 'Galería', camera: 'Cámara', microphone: 'Voz' },
     encrypting: 'Cifrando',
     kinds: { photo: 'Foto', video: 'Vídeo', audio: 'Nota de voz' },
-    numbered: '{{kind}} {{number}}',
     remove: 'Quitar {{name}}',
     removeTitle: 'Quitar adjunto',
     removeMessage:
@@ -108,7 +108,7 @@ export default {
   sealed: {
     title: 'Sellada',
     until: 'Hasta el {{date}}',
-    toast: 'Cápsula sellada. Se abre el {{date}}.'
+    toast: 'Cápsula sellada hasta el {{date}}'
   },
   exactAlarms: {
     title: 'Avisos puntuales',

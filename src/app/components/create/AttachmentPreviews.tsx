@@ -1,0 +1,91 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon, IconButton, Touchable } from '~/common/ui';
+import { usePhotoViewer } from '../../hooks/usePhotoViewer';
+import type { Attachment } from '../../lib/capsules/attachments';
+import SealedPhoto from '../media/SealedPhoto';
+import VideoCard from '../media/VideoCard';
+import VoiceNote from '../media/VoiceNote';
+
+interface Props {
+  attachments: Attachment[];
+  onRemove: (id: string, name: string) => unknown;
+}
+
+function AttachmentPreviews({ attachments, onRemove }: Props): ReactElement {
+  const { t } = useTranslation();
+  const showPhotos = usePhotoViewer();
+  const ofKind = (wanted: Attachment['kind']): Attachment[] =>
+    attachments.filter(({ kind }) => kind === wanted);
+  const nameOf = ({ kind }: Attachment, index: number): string =>
+    `${t(`create.attach.kinds.${kind}`)} ${index + 1}`;
+  const photos = ofKind('photo');
+
+  const renderPhoto = (photo: Attachment, index: number): ReactElement => {
+    const name = nameOf(photo, index);
+    return (
+      <View key={photo.id} className="aspect-square w-1/3 p-1">
+        <Touchable
+          aria-label={name}
+          className="flex-1 overflow-hidden rounded-xl bg-skeleton"
+          onPress={() => showPhotos(photos, index)}
+        >
+          <SealedPhoto sealed={photo} label="" contentFit="cover" />
+        </Touchable>
+        <Touchable
+          aria-label={t('create.attach.remove', { name })}
+          className="absolute right-0 top-0 items-center justify-center"
+          onPress={() => onRemove(photo.id, name)}
+        >
+          <View className="size-6 items-center justify-center rounded-full bg-black/70">
+            <Icon name="close" size={16} tone="white" />
+          </View>
+        </Touchable>
+      </View>
+    );
+  };
+  const renderPlayer = (
+    attachment: Attachment,
+    index: number
+  ): ReactElement => {
+    const Player = attachment.kind === 'video' ? VideoCard : VoiceNote;
+    const name = nameOf(attachment, index);
+    return (
+      <Player
+        key={attachment.id}
+        attachment={attachment}
+        name={name}
+        action={
+          <IconButton
+            icon="trash-can-outline"
+            label={t('create.attach.remove', { name })}
+            onPress={() => onRemove(attachment.id, name)}
+          />
+        }
+      />
+    );
+  };
+
+  return (
+    <>
+      {photos.length > 0 && (
+        <View className="-m-1 flex-row flex-wrap">
+          {photos.map(renderPhoto)}
+        </View>
+      )}
+      {ofKind('video').map(renderPlayer)}
+      {ofKind('audio').map(renderPlayer)}
+    </>
+  );
+}
+
+const ids = ({ attachments }: Props): string =>
+  attachments.map(({ id }) => id).join();
+
+// Each autosave reads the draft again, which must not redraw fifty photos.
+export default memo(
+  AttachmentPreviews,
+  (before, after) =>
+    before.onRemove === after.onRemove && ids(before) === ids(after)
+);

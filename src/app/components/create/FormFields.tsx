@@ -1,0 +1,108 @@
+// Each field follows its own value, so a keystroke redraws only its field.
+import type { ReactElement } from 'react';
+import { type Control, useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Chip, ChipGroup, Field, Text, TextField } from '~/common/ui';
+import { useFieldError } from '../../hooks/useFieldError';
+import { useFormat } from '../../hooks/useFormat';
+import { CATEGORIES } from '../../lib/capsules/categories';
+import { type CapsuleFields, MAX_BODY_LENGTH } from '../../lib/capsules/rules';
+import { MAX_TITLE_LENGTH } from '../../lib/input';
+import { CATEGORY_LOOKS } from '../categoryLooks';
+import LengthCounter from '../LengthCounter';
+import UnlockDateField from '../UnlockDateField';
+
+interface Props {
+  control: Control<CapsuleFields>;
+}
+
+export function TitleField({
+  control,
+  onNext
+}: Props & { onNext: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const {
+    field: { ref, value, onChange },
+    fieldState
+  } = useController({ control, name: 'title' });
+  return (
+    <TextField
+      ref={ref}
+      label={t('create.form.title')}
+      placeholder={t('create.form.titleHint')}
+      right={<LengthCounter text={value} max={MAX_TITLE_LENGTH} />}
+      error={useFieldError()(fieldState.error)}
+      value={value}
+      returnKeyType="next"
+      submitBehavior="submit"
+      onChangeText={onChange}
+      onSubmitEditing={onNext}
+    />
+  );
+}
+
+/** It grows with the letter, so the page scrolls to follow the caret. */
+export function LetterField({ control }: Props): ReactElement {
+  const { t } = useTranslation();
+  const {
+    field: { ref, value, onChange },
+    fieldState
+  } = useController({ control, name: 'body' });
+  return (
+    <TextField
+      ref={ref}
+      multiline
+      scrollEnabled={false}
+      label={t('create.form.letter')}
+      placeholder={t('create.form.letterHint')}
+      right={<LengthCounter text={value} max={MAX_BODY_LENGTH} />}
+      error={useFieldError()(fieldState.error)}
+      className="min-h-44 font-serif"
+      value={value}
+      onChangeText={onChange}
+    />
+  );
+}
+
+export function CategoryField({ control }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { field } = useController({ control, name: 'category' });
+  return (
+    <Field label={t('create.form.category')}>
+      <ChipGroup label={t('create.form.category')}>
+        {CATEGORIES.map(category => (
+          <Chip
+            key={category}
+            {...CATEGORY_LOOKS[category]}
+            label={t(`capsule.categories.${category}`)}
+            selected={category === field.value}
+            onPress={() => field.onChange(category)}
+          />
+        ))}
+      </ChipGroup>
+    </Field>
+  );
+}
+
+export function UnlockField({ control }: Props): ReactElement {
+  const { field, fieldState } = useController({ control, name: 'unlockAt' });
+  return (
+    <UnlockDateField
+      value={field.value}
+      error={useFieldError()(fieldState.error)}
+      onChange={field.onChange}
+    />
+  );
+}
+
+/** Goes with Seal, so that nobody seals without having seen the date. */
+export function UnlockSummary({ control }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const unlockAt = useWatch({ control, name: 'unlockAt' });
+  return (
+    <Text variant="secondary" tone="muted" className="text-center">
+      {t('create.form.until', { date: format.dateTime(unlockAt) })}
+    </Text>
+  );
+}

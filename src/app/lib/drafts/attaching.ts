@@ -1,0 +1,99 @@
+import { removeQuietly } from '../bytes/fileStreams';
+import { Failure, type FailureCode, failureCode } from '../failure';
+import type { Job } from '../job';
+import type { Journal } from '../journal/journal';
+import type { PlainMedia } from '../services/media';
+import { attachToDraft, loadDraft } from './draft';
+
+/** A file that is not in the draft, and why. */
+export interface Unattached {
+  media: PlainMedia;
+  failure: FailureCode;
+}
+
+export interface Leftovers {
+  /** Still plain files, to try again or to `dropPlainFiles`. */
+  waiting: Unattached[];
+  /** Already removed. */
+  refused: Unattached[];
+}
+
+const NOTHING_THERE: FailureCode[] = ['fileEmpty', 'fileVanished'];
+const UNWANTED: FailureCode[] = ['cancelled', 'notAPicture', 'videoTooLarge'];
+
+export async function dropPlainFiles(
+  { services }: Journal,
+  items: Pick<Unattached, 'media'>[]
+): Promise<void> {
+  for (const { media } of items) await removeQuietly(services.files, media.uri);
+}
+
+/**
+ * Encrypts files into the draft as one job. One that fails never holds up the
+ * rest. `precious` files have no original in the library, or are in the form
+ * already, so they wait even when they were refused or cancelled.
+ */
+export async function attachAll(
+  journal: Journal,
+  draftId: string,
+  batch: PlainMedia[],
+  { precious = false, ...job }: Job & { precious?: boolean } = {}
+): Promise<Leftovers> {
+  const { files } = journal.services;
+  const items = await Promise.all(
+    batch.map(async media => ({
+      media,
+      weight: (await files.size(media.uri).catch(() => null)) || 1
+    }))
+  );
+  const total = items.reduce((sum, { weight }) => sum + weight, 0);
+  const leftovers: Leftovers = { waiting: [], refused: [] };
+  let done = 0;
+  for (const { media, weight } of items) {
+    try {
+      if (job.signal?.aborted) throw new Failure('cancelled');
+      await attachToDraft(journal, draftId, media, {
+        ...job,
+        onProgress: share => job.onProgress?.((done + share * weight) / total)
+      });
+    } catch (error) {
+      const failure = failureCode(error);
+      const waits =
+        !NOTHING_THERE.includes(failure) &&
+        (precious || !UNWANTED.includes(failure));
+      if (waits) {
+        leftovers.waiting.push({ media, failure });
+      } else {
+        await removeQuietly(files, media.uri);
+        if (failure !== 'cancelled') leftovers.refused.push({ media, failure });
+      }
+    }
+    done += weight;
+  }
+  return leftovers;
+}
+
+/**
+ * Puts what was picked while Android had destroyed the app into the draft, and
+ * says whether there is one. No form is open to hold a file that fails, and the
+ * library still has it, so its copy goes and the failure is thrown.
+ */
+export async function attachInterruptedPick(
+  journal: Journal,
+  picked: PlainMedia[],
+  job?: Job
+): Promise<boolean> {
+  try {
+    const draft = await loadDraft(journal);
+    if (!draft) return false;
+    const left = await attachAll(journal, draft.id, picked, job);
+    const [missed] = [...left.waiting, ...left.refused];
+    if (missed) throw new Failure(missed.failure);
+    return true;
+  } finally {
+    await dropPlainFiles(
+      journal,
+      picked.map(media => ({ media }))
+    );
+  }
+}
