@@ -1,5 +1,9 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef
+} from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
 import { View } from 'react-native';
 
 const Gap = (): ReactElement => <View className="h-3" />;
@@ -9,6 +13,7 @@ export default function List<Item>({
   clearance = 24,
   ...props
 }: FlashListProps<Item> & {
+  ref?: Ref<FlashListRef<Item>>;
   /** Room below the last row. */
   clearance?: number;
 }): ReactElement {

@@ -1,4 +1,4 @@
-import { eq, getTableColumns, isNull } from 'drizzle-orm';
+import { eq, getTableColumns, inArray, isNull } from 'drizzle-orm';
 import { Failure, unlessDamaged } from '../failure';
 import { enforce, isBlank } from '../input';
 import { mapPaced } from '../job';
@@ -45,16 +45,22 @@ const toCapsule = async (
   )
 });
 
+/** Those that still exist, in no particular order. */
+export async function findCapsules(
+  journal: Journal,
+  ids: string[]
+): Promise<Capsule[]> {
+  const rows = await journal.read(db =>
+    db.select(outsideColumns).from(capsules).where(inArray(capsules.id, ids))
+  );
+  return mapPaced(journal.services, rows, row => toCapsule(journal, row));
+}
+
 /** Null when it was deleted. */
-export async function findCapsule(
+export const findCapsule = async (
   journal: Journal,
   id: string
-): Promise<Capsule | null> {
-  const [row] = await journal.read(db =>
-    db.select(outsideColumns).from(capsules).where(eq(capsules.id, id))
-  );
-  return row ? toCapsule(journal, row) : null;
-}
+): Promise<Capsule | null> => (await findCapsules(journal, [id]))[0] ?? null;
 
 /** A page of the unopened capsules, soonest first. */
 export async function listUnopened(

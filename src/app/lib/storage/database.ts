@@ -22,7 +22,8 @@ export interface Database {
 const PRAGMAS = [
   'foreign_keys = ON',
   'secure_delete = ON',
-  'synchronous = EXTRA'
+  'synchronous = EXTRA',
+  'temp_store = MEMORY'
 ];
 
 export async function openDatabase(

@@ -1,0 +1,119 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import {
+  type ReactElement,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  useState
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { Button, EmptyState, List, Skeleton } from '~/common/ui';
+import { useCapsuleMenu } from '../../hooks/useCapsuleMenu';
+import { useNow } from '../../hooks/useNow';
+import type { Snapshot } from '../../lib/collection/collection';
+import type { Entry } from '../../lib/collection/entries';
+import {
+  lastUnlock,
+  NO_FILTERS,
+  selectEntries,
+  type Sort
+} from '../../lib/collection/select';
+import { searchWords } from '../../lib/search/fold';
+import EntryRow from './EntryRow';
+import ListControls from './ListControls';
+import SearchField from './SearchField';
+
+const idOf = (entry: Entry): string => entry.capsule.id;
+
+/** The list of capsules, under its search, filters and sort. */
+export default function CapsuleFinder({
+  snapshot,
+  onSearch
+}: {
+  snapshot: Snapshot;
+  /** Called when the owner is about to search, or has begun to. */
+  onSearch: () => unknown;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { orders, reading } = snapshot;
+  const menu = useCapsuleMenu();
+  const [typed, setTyped] = useState('');
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const [sort, setSort] = useState<Sort>('newest');
+
+  // The field answers each key at once, and the list follows.
+  const query = useDeferredValue(typed);
+  const words = useMemo(() => searchWords(query), [query]);
+  const asOf = useNow(now =>
+    filters.states.length > 0 ? lastUnlock(orders, now) : 0
+  );
+  // By snapshot, since letters arrive without changing the orders.
+  const found = useMemo(
+    () => selectEntries(snapshot.orders, { words, filters, sort }, asOf),
+    [asOf, filters, snapshot, sort, words]
+  );
+
+  const list = useRef<FlashListRef<Entry>>(null);
+  useEffect(
+    () => list.current?.scrollToOffset({ offset: 0, animated: false }),
+    [filters, sort, words]
+  );
+
+  const handleType = (text: string): void => {
+    if (typed === '') onSearch();
+    setTyped(text);
+  };
+  const handleClear = (): void => {
+    setTyped('');
+    setFilters(NO_FILTERS);
+  };
+
+  const awaited = reading === 'titles' || words.length > 0 ? reading : null;
+  return (
+    <>
+      <SearchField value={typed} onChange={handleType} onFocus={onSearch} />
+      <List
+        ref={list}
+        data={found}
+        keyExtractor={idOf}
+        renderItem={({ item }) => (
+          <EntryRow {...item} words={words} menu={menu} />
+        )}
+        onScrollBeginDrag={Keyboard.dismiss}
+        ListHeaderComponent={
+          <ListControls
+            status={
+              awaited
+                ? t(`capsules.reading.${awaited}`)
+                : t('capsules.count', { count: found.length })
+            }
+            filters={filters}
+            sort={sort}
+            onFilters={setFilters}
+            onSort={setSort}
+          />
+        }
+        ListEmptyComponent={
+          awaited ? (
+            <Skeleton />
+          ) : (
+            <EmptyState
+              icon="email-search-outline"
+              title={t('capsules.noMatches.title')}
+              hint={t(
+                `capsules.noMatches.${words.length > 0 ? 'words' : 'filters'}`
+              )}
+            >
+              <Button
+                label={t('capsules.filters.clear')}
+                onPress={handleClear}
+              />
+            </EmptyState>
+          )
+        }
+      />
+    </>
+  );
+}
