@@ -19,6 +19,11 @@
   }
 }
 
+/* On a phone, a multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 .dev-viewfinder {
   position: absolute;
   inset: 0;
