@@ -11,7 +11,9 @@ export const capture: NativeViews['capture'] = async view => {
   const base64 = await captureRef(view, {
     format: 'jpg',
     quality: QUALITY,
-    result: 'base64'
+    result: 'base64',
+    // By default iOS draws a view that is large or unseen as a blank.
+    useRenderInContext: true
   });
   const uri = `${INBOX}/${randomUUID()}.jpg`;
   await writeFile(files, uri, sink =>

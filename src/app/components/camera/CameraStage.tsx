@@ -19,10 +19,13 @@ import type { CameraHandle, CameraProps } from '../../nativeViews';
 import CameraFailed from './CameraFailed';
 import Shutter from './Shutter';
 import VideoTimer from './VideoTimer';
+import Viewfinder from './Viewfinder';
 
 export interface CameraOptions {
   photoOnly?: boolean;
-  /** Drawn over the viewfinder, and never into the picture. */
+  /** The viewfinder's shape, when it should not fill the screen. */
+  aspect?: number;
+  /** Drawn over the viewfinder, mirrored with it, and never into the picture. */
   overlay?: ReactNode;
 }
 
@@ -32,6 +35,7 @@ export default function CameraStage({
   ref,
   onDone,
   photoOnly = false,
+  aspect,
   overlay
 }: CameraOptions & StageProps): ReactElement {
   const { t } = useTranslation();
@@ -98,7 +102,11 @@ export default function CameraStage({
           <CameraFailed onRetry={() => restart()} />
         ) : (
           (capturing || !away) && (
-            <>
+            <Viewfinder
+              aspect={aspect}
+              overlay={overlay}
+              mirrored={setup.facing === 'front'}
+            >
               <Camera
                 key={starts}
                 ref={camera}
@@ -110,13 +118,7 @@ export default function CameraStage({
                   setState(now => (now === 'capturing' ? now : 'failed'))
                 }
               />
-              <View
-                className="absolute inset-0"
-                style={{ pointerEvents: 'box-none' }}
-              >
-                {overlay}
-              </View>
-            </>
+            </Viewfinder>
           )
         )}
       </View>

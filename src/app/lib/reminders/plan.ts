@@ -54,6 +54,9 @@ export function alertTarget(alertId: string): AlertTarget | null {
   return kind ? { kind, id: alertId.slice(kind.length + 1) } : null;
 }
 
+export const projectReminderAt = (targetDate: string): number =>
+  setHours(dayStart(targetDate), PROJECT_REMINDER_HOUR).getTime();
+
 export function planReminders(
   { capsules, predictions, projects, settings }: Awaited,
   now: number
@@ -64,11 +67,7 @@ export function planReminders(
       alertFor('prediction', id, revealAt)
     ),
     ...projects.map(({ id, targetDate }) =>
-      alertFor(
-        'project',
-        id,
-        setHours(dayStart(targetDate), PROJECT_REMINDER_HOUR).getTime()
-      )
+      alertFor('project', id, projectReminderAt(targetDate))
     )
   ].sort((a, b) => a.fireAt - b.fireAt || (a.id < b.id ? -1 : 1));
   return {

@@ -1,4 +1,5 @@
-import { and, desc, eq, type SQL } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/sqlite-core';
 import { Failure, unlessDamaged } from '../failure';
 import { enforce } from '../input';
 import { type Job, mapPaced } from '../job';
@@ -10,8 +11,14 @@ import type { Db } from '../storage/database';
 import { sealField, unsealField } from '../storage/fields';
 import { projectPhotos, projects } from '../storage/schema';
 import { type SealedFile, sweepFiles } from '../storage/sealedFiles';
+import { dayOf } from '../time/days';
 import { type Adjustment, adjustmentRule, type PhotoRole } from './kinds';
-import { type ProjectFields, projectRules, targetRule } from './rules';
+import {
+  photoDayRule,
+  type ProjectFields,
+  projectRules,
+  targetRule
+} from './rules';
 
 type ProjectRow = typeof projects.$inferSelect;
 type PhotoRow = typeof projectPhotos.$inferSelect;
@@ -22,45 +29,56 @@ export type ProjectPhoto = PhotoRow & SealedFile;
 export interface Project extends Omit<ProjectRow, 'title'> {
   /** Null when the stored title is damaged. */
   title: string | null;
-  /** Null only when a backup came without it. */
-  before: ProjectPhoto | null;
+  before: ProjectPhoto;
   after: ProjectPhoto | null;
 }
 
+export type CompleteProject = Project & { after: ProjectPhoto };
+
 const photoIs = (projectId: string, role: PhotoRole): SQL | undefined =>
   and(eq(projectPhotos.projectId, projectId), eq(projectPhotos.role, role));
+
+const befores = alias(projectPhotos, 'befores');
+const afters = alias(projectPhotos, 'afters');
 
 async function readProjects(journal: Journal, where?: SQL): Promise<Project[]> {
   const rows = await journal.read(db =>
     db
       .select()
       .from(projects)
-      .leftJoin(projectPhotos, eq(projectPhotos.projectId, projects.id))
+      .innerJoin(
+        befores,
+        and(eq(befores.projectId, projects.id), eq(befores.role, 'before'))
+      )
+      .leftJoin(
+        afters,
+        and(eq(afters.projectId, projects.id), eq(afters.role, 'after'))
+      )
       .where(where)
-      .orderBy(desc(projects.createdAt), projects.id)
+      .orderBy(
+        isNotNull(afters.id),
+        desc(afters.addedAt),
+        projects.targetDate,
+        projects.id
+      )
   );
-  const found = new Map<string, ProjectRow & Pick<Project, PhotoRole>>();
-  for (const { projects: row, projectPhotos: photo } of rows) {
-    const project = found.get(row.id) ?? { ...row, before: null, after: null };
-    if (photo) project[photo.role] = { ...photo, table: 'projectPhotos' };
-    found.set(row.id, project);
-  }
-  return mapPaced(journal.services, [...found.values()], async row => ({
-    ...row,
-    title: await unlessDamaged(
-      unsealField(journal, `projects/${row.id}/title`, row.title)
-    )
-  }));
+  return mapPaced(
+    journal.services,
+    rows,
+    async ({ projects: row, ...photos }) => ({
+      ...row,
+      before: { ...photos.befores, table: 'projectPhotos' },
+      after: photos.afters && { ...photos.afters, table: 'projectPhotos' },
+      title: await unlessDamaged(
+        unsealField(journal, `projects/${row.id}/title`, row.title)
+      )
+    })
+  );
 }
 
 /** Those in progress, soonest first, then the complete ones, newest first. */
-export async function listProjects(journal: Journal): Promise<Project[]> {
-  return (await readProjects(journal)).sort((a, b) => {
-    if (a.after && b.after) return b.after.addedAt - a.after.addedAt;
-    if (a.after || b.after) return a.after ? 1 : -1;
-    return Date.parse(a.targetDate) - Date.parse(b.targetDate);
-  });
-}
+export const listProjects = (journal: Journal): Promise<Project[]> =>
+  readProjects(journal);
 
 /** Null when it was deleted. */
 export async function findProject(
@@ -161,6 +179,29 @@ export const setAdjustment = (
       .where(photoIs(projectId, 'after'))
       .returning({ id: projectPhotos.id });
     if (changed.length === 0) throw new Failure('notFound');
+  });
+
+/** Dates a photo from the library to the day that it was really taken. */
+export const setPhotoDate = (
+  journal: Journal,
+  projectId: string,
+  role: PhotoRole,
+  addedAt: number
+): Promise<void> =>
+  journal.write('records', async db => {
+    const photos = await db
+      .select()
+      .from(projectPhotos)
+      .where(eq(projectPhotos.projectId, projectId));
+    if (!photos.some(photo => photo.role === role)) {
+      throw new Failure('notFound');
+    }
+    const other = photos.find(photo => photo.role !== role);
+    enforce(photoDayRule(journal.services.clock.now(), other), dayOf(addedAt));
+    await db
+      .update(projectPhotos)
+      .set({ addedAt })
+      .where(photoIs(projectId, role));
   });
 
 export const setTargetDate = (

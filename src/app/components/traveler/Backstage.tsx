@@ -1,0 +1,19 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+/** Lays out and loads a child of any fixed size, unseen and taking no room. */
+export default function Backstage({
+  children
+}: {
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <View
+      aria-hidden
+      className="absolute left-0 top-0 size-px overflow-hidden opacity-0"
+      style={{ pointerEvents: 'none' }}
+    >
+      {children}
+    </View>
+  );
+}

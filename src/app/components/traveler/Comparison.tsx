@@ -1,0 +1,102 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, Text, useSheets, useToast } from '~/common/ui';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useJournal } from '../../hooks/useJournal';
+import {
+  type MeasuredPhoto,
+  type Pair,
+  useMeasuredPhoto
+} from '../../hooks/useMeasuredPhoto';
+import {
+  type CompleteProject,
+  setAdjustment
+} from '../../lib/traveler/projects';
+import AlignEditor from './AlignEditor';
+import CompareSlider from './CompareSlider';
+import PhotoFrame from './PhotoFrame';
+import ShareSheet from './ShareSheet';
+import SinglePhoto from './SinglePhoto';
+
+/** The slider of a complete project, with Line up and Share. */
+export default function Comparison({
+  project,
+  before
+}: {
+  project: CompleteProject;
+  before: MeasuredPhoto;
+}): ReactElement {
+  const { t } = useTranslation();
+  const journal = useJournal();
+  const attempt = useAttempt();
+  const toast = useToast();
+  const { show } = useSheets();
+  const after = useMeasuredPhoto(project.after);
+  const { adjustment } = project.after;
+  const pair = before.picture &&
+    after.picture && { before: before.picture, after: after.picture };
+
+  const align = (pair: Pair): Promise<unknown> =>
+    show(close => (
+      <AlignEditor
+        pair={pair}
+        initial={adjustment}
+        onSave={changed =>
+          attempt(async () => {
+            await setAdjustment(journal, project.id, changed);
+            toast(t('traveler.align.saved'));
+            close();
+          })
+        }
+      />
+    ));
+  const share = (pair: Pair): Promise<unknown> =>
+    show(close => <ShareSheet project={project} pair={pair} onDone={close} />);
+
+  return (
+    <View className="gap-3">
+      {after.gauge}
+      {before.failure || after.failure ? (
+        <>
+          <SinglePhoto of="before" photo={before} />
+          <SinglePhoto of="after" photo={after} />
+        </>
+      ) : (
+        <>
+          <PhotoFrame aspect={before.picture?.aspect}>
+            {stage =>
+              pair && (
+                <CompareSlider
+                  pair={pair}
+                  adjustment={adjustment}
+                  stage={stage}
+                />
+              )
+            }
+          </PhotoFrame>
+          <Text variant="secondary" tone="hint" className="text-center">
+            {t('traveler.compare.hint')}
+          </Text>
+          <View className="flex-row flex-wrap gap-3">
+            <Button
+              mode="tinted"
+              icon="crop-rotate"
+              label={t('traveler.align.title')}
+              className="grow"
+              disabled={!pair}
+              onPress={() => pair && align(pair)}
+            />
+            <Button
+              icon="share-variant"
+              label={t('common.share')}
+              className="grow"
+              disabled={!pair}
+              onPress={() => pair && share(pair)}
+            />
+          </View>
+        </>
+      )}
+    </View>
+  );
+}
