@@ -3,7 +3,7 @@ import { writeFile } from '~/app/lib/bytes/fileStreams';
 import type { Files } from '~/app/lib/services/files';
 import { withDiskLimit } from '../handset/disk';
 import type { Handset } from '../handset/handset';
-import { unshared } from './ciphers';
+import { unshared } from '../../opener/webCiphers';
 import { fileAt, folderAt, namesIn, removeAt, unlessAbsent } from './opfs';
 
 export interface BrowserFiles extends Files {

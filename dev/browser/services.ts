@@ -9,7 +9,7 @@ import { createTestStore } from '../handset/store';
 import { createSystem } from '../handset/system';
 import { createBiometrics } from './biometrics';
 import { createCamera } from './Camera';
-import { ciphers } from './ciphers';
+import { ciphers } from '../../opener/webCiphers';
 import DateTimePicker from './DateTimePicker';
 import { createBrowserFiles } from './files';
 import { createMedia } from './media';

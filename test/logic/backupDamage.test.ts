@@ -56,10 +56,7 @@ test('a backup without the damage keeps all that is sound', async () => {
       { ...whole.capsules[1], title: null }
     ],
     attachments: [whole.attachments[1]],
-    projectPhotos: [
-      whole.projectPhotos[0],
-      expect.objectContaining({ role: 'before', media: null })
-    ],
+    projectPhotos: [whole.projectPhotos[0]],
     predictions: [{ ...whole.predictions[0], statement: null }]
   };
   expect(await next.contents()).toEqual(salvaged);

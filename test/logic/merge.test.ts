@@ -114,3 +114,22 @@ test.each([
     expect(phone.disk()).toEqual(before);
   }
 );
+
+test.each([
+  [4, true],
+  [8, false]
+])(
+  'an adjustment comes only with the before photo that it fits (%#)',
+  async (ownBefore, fits) => {
+    const adjustment = { x: 0.1, y: 0, scale: 2, degrees: 5 };
+    const { projectPhotos } = await merged(
+      [frame.project(), frame.projectPhoto({ id: idOf(ownBefore) })],
+      [
+        frame.project(),
+        frame.projectPhoto(),
+        frame.projectPhoto({ id: idOf(9), role: 'after', adjustment })
+      ]
+    );
+    expect(projectPhotos[0].adjustment).toEqual(fits ? adjustment : null);
+  }
+);

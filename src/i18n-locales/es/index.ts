@@ -12,6 +12,7 @@ import lock from './lock';
 import locked from './locked';
 import media from './media';
 import more from './more';
+import opener from './opener';
 import paywall from './paywall';
 import predictions from './predictions';
 import privacy from './privacy';
@@ -35,6 +36,7 @@ export default {
   locked,
   media,
   more,
+  opener,
   paywall,
   predictions,
   privacy,

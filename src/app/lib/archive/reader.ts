@@ -32,6 +32,8 @@ export interface Archive extends Plaintext {
 
 interface Entry {
   frame: Frame;
+  /** Where `frameAt` finds it again. */
+  start: number;
   frameBytes: number;
   /** What follows the frame. It is decrypted only if it is read. */
   media: ByteRange;
@@ -116,11 +118,17 @@ export function listEntries(archive: Archive): () => Promise<Entry | null> {
     const mediaBytes = hasMedia(frame) ? frame.bytes : 0;
     const media = partOf(archive.plain, end, mediaBytes);
     requireValid(media.size === mediaBytes);
-    const frameBytes = end - offset;
+    const start = offset;
     offset = end + media.size;
-    return { frame, frameBytes, media };
+    return { frame, start, frameBytes: end - start, media };
   };
 }
+
+/** For a caller that listed a frame and did not keep it. */
+export const frameAt = async (
+  archive: Archive,
+  start: number
+): Promise<Frame> => (await readFrame(archive, contentFrame, start)).value;
 
 /** Verifies every byte, including the media that `visit` leaves unread. */
 export async function readThrough(

@@ -1,5 +1,5 @@
 // What goes into a backup or an export. Other writes must wait meanwhile.
-import { count, desc, eq, exists, ne, type SQL, sql } from 'drizzle-orm';
+import { count, desc, eq, exists, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import {
   countFrames,
@@ -22,7 +22,6 @@ import {
   sealDays
 } from '../storage/schema';
 import type { SealedFile } from '../storage/sealedFiles';
-import { LOST_PHOTO_BYTES } from './lost';
 
 export type StoredMedia = MediaFrame & SealedFile;
 
@@ -108,7 +107,6 @@ async function listMedia(
       db
         .select()
         .from(projectPhotos)
-        .where(ne(projectPhotos.bytes, LOST_PHOTO_BYTES))
         .orderBy(projectPhotos.projectId, desc(projectPhotos.role)),
     row =>
       media.push({

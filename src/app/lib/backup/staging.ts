@@ -1,25 +1,19 @@
 // The first half of a restore: media goes to disk under new names, which no row
 // knows yet.
 import { and, eq, max, or } from 'drizzle-orm';
-import {
-  type Frame,
-  type FrameOf,
-  type MediaFrame,
-  UNKNOWN_MIME
-} from '../archive/frames';
+import { type Frame, type FrameOf, type MediaFrame } from '../archive/frames';
 import { requireValid } from '../archive/tally';
 import { type ByteSource, nowhere } from '../bytes/streams';
 import { unlessDamaged } from '../failure';
 import type { Step } from '../job';
 import type { Journal } from '../journal/journal';
 import type { Db } from '../storage/database';
-import { attachments, projectPhotos, projects } from '../storage/schema';
+import { attachments, projectPhotos } from '../storage/schema';
 import {
   readSealedFile,
   type SealedFile,
   writeSealedFile
 } from '../storage/sealedFiles';
-import { LOST_PHOTO_BYTES } from './lost';
 
 type AttachmentRow = typeof attachments.$inferSelect;
 type PhotoRow = typeof projectPhotos.$inferSelect;
@@ -82,6 +76,8 @@ export function startStaging(
 ): Staging {
   const soundness = new Map<string, boolean>();
   const positions = new Map<string, number>();
+  /** Projects that keep a photo to which the file's adjustment was not fitted. */
+  const otherPairs = new Set<string>();
 
   /** Replace all keeps no row, and the draft is never merged into. */
   const onPhone = async <Found>(
@@ -160,31 +156,15 @@ export function startStaging(
     media: ByteSource
   ): Promise<void> => {
     const own = await ownPhoto(frame);
-    if (await isSound(frame, own)) return;
+    if (await isSound(frame, own)) {
+      if (own?.id !== frame.id) otherPairs.add(frame.projectId);
+      return;
+    }
+    const fitting = otherPairs.has(frame.projectId) ? null : frame.adjustment;
     staging.projectPhotos.push({
       ...frame,
-      adjustment: (own?.id === frame.id ? own : frame).adjustment,
+      adjustment: own?.id === frame.id ? own.adjustment : fitting,
       file: await write(frame, media, own)
-    });
-  };
-
-  /** Every project has a before photo, if only one that reads as damaged. */
-  const markBeforeLost = async ({
-    id,
-    createdAt
-  }: FrameOf<'project'>): Promise<void> => {
-    if (await onPhone(id, async db => db.$count(projects, eq(projects.id, id))))
-      return;
-    const { ciphers } = journal.services;
-    staging.projectPhotos.push({
-      id: ciphers.randomId(),
-      projectId: id,
-      role: 'before',
-      addedAt: createdAt,
-      mime: UNKNOWN_MIME,
-      bytes: LOST_PHOTO_BYTES,
-      adjustment: null,
-      file: ciphers.randomId()
     });
   };
 
@@ -203,9 +183,6 @@ export function startStaging(
     async take(frame, media) {
       if (frame.frame === 'attachment') await takeAttachment(frame, media);
       if (frame.frame === 'projectPhoto') await takePhoto(frame, media);
-      if (frame.frame === 'project' && frame.lost?.includes('before')) {
-        await markBeforeLost(frame);
-      }
     }
   };
   return staging;

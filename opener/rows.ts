@@ -1,0 +1,123 @@
+import { CATEGORY_LOOKS } from '~/app/components/categoryLooks';
+import { type FrameOf, textOf } from '~/app/lib/archive/frames';
+import { capsuleState } from '~/app/lib/capsules/rules';
+import { dayStart } from '~/app/lib/time/days';
+import type { Hue } from '~/common/palette';
+import { button, el, waxSeal } from './dom';
+import { format, t } from './language';
+import type { Listed } from './listing';
+
+/** How a record is introduced, in its row and at the head of its own view. */
+export interface Heading {
+  hue: Hue;
+  title: string;
+  detail: string;
+}
+
+const titleOf = (frame: FrameOf<'capsule' | 'project'>): string =>
+  textOf(frame, 'title') ?? t('capsule.damagedTitle');
+
+const dateLine = (createdAt: number, lockedUntil: number | false): string =>
+  lockedUntil === false
+    ? t('opener.sealed', { date: format.date(createdAt) })
+    : t('opener.opens', { date: format.date(lockedUntil) });
+
+export const isLocked = (frame: FrameOf<'capsule'>): boolean =>
+  capsuleState(frame, Date.now()) === 'locked';
+
+export const capsuleHeading = (
+  frame: FrameOf<'capsule'>,
+  locked = false
+): Heading => ({
+  hue: CATEGORY_LOOKS[frame.category].hue,
+  title: titleOf(frame),
+  detail: [
+    t(`capsule.categories.${frame.category}`),
+    dateLine(frame.createdAt, locked && frame.unlockAt)
+  ].join(' · ')
+});
+
+export const projectHeading = (frame: FrameOf<'project'>): Heading => ({
+  hue: 'teal',
+  title: titleOf(frame),
+  detail: [
+    t(`opener.types.${frame.type}`),
+    t('opener.target', { date: format.date(dayStart(frame.targetDate)) })
+  ].join(' · ')
+});
+
+const rowParts = (
+  { hue, title, detail }: Heading,
+  tag: string,
+  tone = ''
+): Element[] => [
+  waxSeal(hue),
+  el(
+    'span',
+    { class: 'summary' },
+    el(
+      'span',
+      { class: 'words' },
+      el('strong', { dir: 'auto' }, title),
+      el('span', { class: 'hint' }, detail)
+    ),
+    el('span', { class: `tag ${tone}` }, tag)
+  )
+];
+
+export function capsuleRow(
+  { frame }: Listed<'capsule'>,
+  onPress: () => void
+): HTMLElement {
+  const state = capsuleState(frame, Date.now());
+  const tag = t(
+    frame.openedEarly ? 'capsule.openedEarly' : `capsule.states.${state}`
+  );
+  return button(
+    'card row',
+    onPress,
+    ...rowParts(capsuleHeading(frame, isLocked(frame)), tag, state)
+  );
+}
+
+export function projectRow(
+  { frame, files }: Listed<'project'>,
+  onPress: () => void
+): HTMLElement {
+  const complete = files.some(
+    file => 'role' in file.frame && file.frame.role === 'after'
+  );
+  const state = complete ? 'complete' : 'inProgress';
+  return button(
+    'card row',
+    onPress,
+    ...rowParts(projectHeading(frame), t(`opener.${state}`), state)
+  );
+}
+
+/** A locked statement never reaches the page. */
+export function predictionRow(frame: FrameOf<'prediction'>): HTMLElement {
+  const { category, confidence, createdAt, outcome, revealAt } = frame;
+  const locked = outcome === null && Date.now() < revealAt;
+  const heading: Heading = {
+    hue: locked ? 'slate' : 'violet',
+    title: locked
+      ? t('opener.lockedPrediction')
+      : (textOf(frame, 'statement') ?? t('opener.lost')),
+    detail: [
+      t(`opener.categories.${category}`),
+      dateLine(createdAt, locked && revealAt),
+      ...(locked || confidence === null
+        ? []
+        : [t('opener.confidence', { percent: confidence })])
+    ].join(' · ')
+  };
+  const parts = locked
+    ? rowParts(heading, t('capsule.states.locked'))
+    : rowParts(
+        heading,
+        t(outcome ? `opener.outcomes.${outcome}` : 'opener.toJudge'),
+        outcome ?? 'ready'
+      );
+  return el('div', { class: 'card row' }, ...parts);
+}
