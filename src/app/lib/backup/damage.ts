@@ -6,6 +6,7 @@ import type { PlainMedia } from '../services/media';
 import { type Place, unsealField } from '../storage/fields';
 import { capsules, predictions, projects } from '../storage/schema';
 import type { PhotoRole } from '../traveler/kinds';
+import { placeOf, type StoredMedia } from './inventory';
 
 /** A stored text or file that no longer decrypts. */
 export interface DamagedPart {
@@ -21,6 +22,13 @@ export interface Damage extends DamagedPart {
   title: string | null;
   createdAt: number;
 }
+
+export const damagedFile = (item: StoredMedia): DamagedPart => ({
+  place: placeOf(item),
+  ...(item.frame === 'attachment'
+    ? { kind: 'capsule', id: item.capsuleId, part: item.kind }
+    : { kind: 'project', id: item.projectId, part: item.role })
+});
 
 /** Adds what the owner knows the record by. */
 export async function nameDamage(

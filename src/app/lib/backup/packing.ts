@@ -9,26 +9,14 @@ import type { Journal } from '../journal/journal';
 import { type Place, unsealField } from '../storage/fields';
 import { capsules, predictions, projects } from '../storage/schema';
 import { readSealedFile } from '../storage/sealedFiles';
-import type { DamagedPart } from './damage';
-import {
-  forEachRow,
-  type Inventory,
-  placeOf,
-  type StoredMedia
-} from './inventory';
+import { damagedFile, type DamagedPart } from './damage';
+import { forEachRow, type Inventory } from './inventory';
 import { isLostText } from './lost';
 
 /** Keeps a frame valid for a reader that ignores its `lost` field. */
 const STAND_IN = '?';
 
 const DISCARD: FrameWriter = { add: async () => {}, media: nowhere };
-
-const damagedFile = (item: StoredMedia): DamagedPart => ({
-  place: placeOf(item),
-  ...(item.frame === 'attachment'
-    ? { kind: 'capsule', id: item.capsuleId, part: item.kind }
-    : { kind: 'project', id: item.projectId, part: item.role })
-});
 
 /**
  * Gives the damage that `leftOut` does not excuse. From the first such damage

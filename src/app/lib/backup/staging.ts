@@ -3,14 +3,13 @@
 import { and, eq, max, or } from 'drizzle-orm';
 import { type Frame, type FrameOf, type MediaFrame } from '../archive/frames';
 import { requireValid } from '../archive/tally';
-import { type ByteSource, nowhere } from '../bytes/streams';
-import { unlessDamaged } from '../failure';
+import type { ByteSource } from '../bytes/streams';
 import type { Step } from '../job';
 import type { Journal } from '../journal/journal';
 import type { Db } from '../storage/database';
 import { attachments, projectPhotos } from '../storage/schema';
 import {
-  readSealedFile,
+  isFileSound,
   type SealedFile,
   writeSealedFile
 } from '../storage/sealedFiles';
@@ -102,13 +101,8 @@ export function startStaging(
   ): Promise<boolean> => {
     if (!own) return false;
     if (!soundness.has(own.file)) {
-      const read = readSealedFile(
-        journal,
-        { ...own, table: `${frame}s` },
-        nowhere,
-        () => step(0)
-      );
-      soundness.set(own.file, (await unlessDamaged(read)) !== null);
+      const file: SealedFile = { ...own, table: `${frame}s` };
+      soundness.set(own.file, await isFileSound(journal, file, () => step(0)));
     }
     return soundness.get(own.file) === true;
   };

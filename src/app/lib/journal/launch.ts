@@ -1,6 +1,6 @@
 import type { Services } from '../services';
 import { sweepPlainFiles } from '../storage/scratch';
-import { sweepFiles } from '../storage/sealedFiles';
+import { sweepFolder } from '../storage/sealedFiles';
 import { createJournal, type Journal } from './journal';
 import { createMasterKey, nameMasterKey, opensCheckValue } from './masterKey';
 import { findShelf, type FoundShelf, openShelf } from './shelves';
@@ -19,6 +19,8 @@ export type Launch =
       journal: Journal;
       /** Removes sealed files that a crash left. Safe beside any other work. */
       sweep: () => Promise<void>;
+      /** Resolves if part of the database later proves unreadable. */
+      whenCorrupt: Promise<Recover>;
     }
   | { status: 'keyLost' | 'unreadable'; recover: Recover }
   | { status: 'keystoreBusy' | 'newer' };
@@ -58,15 +60,24 @@ async function withStoredKey(
   const bytes = await services.keystore.read(named.id).catch(() => undefined);
   if (bytes === undefined) return { status: 'keystoreBusy' };
 
+  const { database, mediaFolder } = shelf;
+  // Listed before any write starts, so no file being written is among them.
+  const names = await services.files.list(mediaFolder);
+  const sweep = (): Promise<void> =>
+    sweepFolder({ services, mediaFolder, read: database.read }, names);
+
   const journal =
     bytes && createJournal(services, shelf, { id: named.id, bytes });
   if (!journal || !(await opensCheckValue(journal, named.checkValue))) {
+    // A restore that died must not take the room that the next one needs.
+    await sweep();
     return { status: 'keyLost', recover: withNewKey(services, number) };
   }
-
-  // Listed before any write starts, so no file being written is among them.
-  const names = await services.files.list(shelf.mediaFolder);
-  return { status: 'ready', journal, sweep: () => sweepFiles(journal, names) };
+  const whenCorrupt = database.whenCorrupt.then((): Recover => async work => {
+    await withNewKey(services, number + 1)(work);
+    await database.close();
+  });
+  return { status: 'ready', journal, sweep, whenCorrupt };
 }
 
 const withNewKey =

@@ -2,6 +2,7 @@
 // recovery fills the next number, which counts once it names its key.
 import { failureCode } from '../failure';
 import type { Services } from '../services';
+import { readSettings } from '../settings/settings';
 import {
   type Database,
   databaseVersion,
@@ -43,12 +44,12 @@ export async function openShelf(
 export async function findShelf(services: Services): Promise<FoundShelf> {
   const names = await services.files.list(mediaRoot(services));
   const newest = Math.max(1, ...names.map(Number).filter(Number.isInteger));
-  const found = await inspect(services, newest);
-  if (found.state !== 'unused' || newest === 1) return found;
-
-  // A recovery that never committed: its staged media belongs to no one.
-  await services.files.remove(`${mediaRoot(services)}/${newest}`);
-  return inspect(services, newest - 1);
+  for (let number = newest; ; number--) {
+    const found = await inspect(services, number);
+    if (found.state !== 'unused' || number === 1) return found;
+    // A recovery that never committed: its staged media belongs to no one.
+    await services.files.remove(`${mediaRoot(services)}/${number}`);
+  }
 }
 
 async function inspect(
@@ -86,6 +87,8 @@ async function classify(
 
   await migrate(database);
   const [named] = await database.read(db => db.select().from(masterKey));
+  // The lock is one of the settings, so nothing can be shown without them.
+  await database.read(readSettings);
   if (named) return { number, state: 'inUse', shelf, named };
 
   // Only a recovery writes media before it names its key.

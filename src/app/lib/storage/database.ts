@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
-import { sql } from 'drizzle-orm';
+import { DrizzleQueryError, sql } from 'drizzle-orm';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { Failure } from '../failure';
 import type { Sql } from '../services/sql';
@@ -13,6 +14,8 @@ export type DbWork<T> = (db: Db) => Promise<T>;
 export interface Database {
   read<T>(work: DbWork<T>): Promise<T>;
   transact<T>(work: DbWork<T>): Promise<T>;
+  /** Resolves if any work meets a part of the file that cannot be read. */
+  whenCorrupt: Promise<void>;
   close(): Promise<void>;
 }
 
@@ -26,42 +29,79 @@ const PRAGMAS = [
   'temp_store = MEMORY'
 ];
 
+// The drivers give SQLite's own wording, and no error codes.
+const FULL = /disk is full/;
+const CORRUPT = /disk image is malformed|not a database/;
+const ROLLED_BACK = /no transaction is active/;
+
 export async function openDatabase(
   driver: Sql,
   name: string
 ): Promise<Database> {
   const connection = await driver.open(name);
-  const queue = new Mutex();
-  const db = drizzle(async (statement, params) => {
-    try {
-      return { rows: await connection.query(statement, params) };
-    } catch (error) {
-      throw /disk is full/.test(String(error)) ? new Failure('noSpace') : error;
-    }
-  });
   try {
-    for (const pragma of PRAGMAS) await db.run(sql.raw(`PRAGMA ${pragma}`));
+    for (const pragma of PRAGMAS) await connection.query(`PRAGMA ${pragma}`);
   } catch (error) {
     await connection.close();
     throw error;
   }
+  const db = drizzle(async (statement, params) => ({
+    rows: await connection.query(statement, params)
+  }));
+  const queue = new Mutex();
+  let reportCorruption = (): void => {};
+  let uncommitted = false;
+
+  const rollBack = async (): Promise<void> => {
+    await connection.query('ROLLBACK').catch((error: unknown) => {
+      // After some errors SQLite has rolled back by itself.
+      if (!ROLLED_BACK.test(String(error))) throw error;
+    });
+    uncommitted = false;
+  };
+
+  const read: Database['read'] = work =>
+    queue.runExclusive(async () => {
+      try {
+        // After a failed rollback, a sweep would take deleted rows for gone.
+        if (uncommitted) await rollBack();
+        return await work(db);
+      } catch (error) {
+        // Drizzle's own error quotes the statement's values.
+        const cause = error instanceof DrizzleQueryError ? error.cause : error;
+        if (CORRUPT.test(String(cause))) reportCorruption();
+        throw FULL.test(String(cause)) ? new Failure('noSpace') : cause;
+      }
+    });
+
   return {
-    read: work => queue.runExclusive(() => work(db)),
+    read,
     transact: work =>
-      queue.runExclusive(async () => {
+      read(async () => {
         try {
-          await db.run(sql`BEGIN IMMEDIATE`);
+          uncommitted = true;
+          await connection.query('BEGIN IMMEDIATE');
           const result = await work(db);
-          await db.run(sql`COMMIT`);
+          await connection.query('COMMIT');
+          uncommitted = false;
           return result;
         } catch (error) {
-          // After some errors SQLite has rolled back by itself.
-          await db.run(sql`ROLLBACK`).catch(() => {});
+          await rollBack().catch(() => {});
           throw error;
         }
       }),
-    close: () => queue.runExclusive(() => connection.close())
+    whenCorrupt: new Promise(resolve => (reportCorruption = resolve)),
+    // Failing to close must not make committed work look failed.
+    close: () => queue.runExclusive(() => connection.close().catch(() => {}))
   };
+}
+
+/** Whether a table's pages are sound and its indexes agree with its rows. */
+export async function isIntact(db: Db, table: SQLiteTable): Promise<boolean> {
+  const [row] = await db.values<[string]>(
+    sql`PRAGMA integrity_check(${table})`
+  );
+  return row?.[0] === 'ok';
 }
 
 export async function databaseVersion(database: Database): Promise<number> {

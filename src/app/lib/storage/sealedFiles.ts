@@ -1,10 +1,16 @@
 import { inArray } from 'drizzle-orm';
 import { readFile, removeQuietly, writeFile } from '../bytes/fileStreams';
-import { type ByteSink, type ByteSource, pipe } from '../bytes/streams';
+import {
+  type ByteSink,
+  type ByteSource,
+  nowhere,
+  pipe
+} from '../bytes/streams';
 import { seal, unseal } from '../codec/codec';
-import { Failure } from '../failure';
-import { pace, type Step } from '../job';
+import { Failure, unlessDamaged } from '../failure';
+import { mapPaced, pace, type Step } from '../job';
 import type { Journal } from '../journal/journal';
+import { isIntact } from './database';
 import { envelopeFor } from './fields';
 import { attachments, projectPhotos } from './schema';
 
@@ -21,6 +27,9 @@ export interface SealedFile extends FileOwner {
   /** Of the plaintext. */
   bytes: number;
 }
+
+/** Sweeping needs no key. */
+type Store = Pick<Journal, 'services' | 'mediaFolder' | 'read'>;
 
 const SWEEP_BATCH = 200;
 
@@ -71,32 +80,60 @@ export async function readSealedFile(
   if (moved !== sealed.bytes) throw new Failure('damaged');
 }
 
+/** Decrypts a file into nowhere. */
+export const isFileSound = async (
+  journal: Journal,
+  sealed: SealedFile,
+  step: Step
+): Promise<boolean> =>
+  (await unlessDamaged(readSealedFile(journal, sealed, nowhere, step))) !==
+  null;
+
 /**
  * Removes those of `names` that no row names. It is the only way that a sealed
  * file goes, so a row cannot lose its file. What it misses, launch sweeps.
  */
-export async function sweepFiles(
-  journal: Journal,
-  names: string[]
-): Promise<void> {
-  const { services, mediaFolder } = journal;
-  const step = pace(services, names.length);
-  for (let start = 0; start < names.length; start += SWEEP_BATCH) {
-    const batch = names.slice(start, start + SWEEP_BATCH);
-    const inUse = await namesInUse(journal, batch).catch(() => new Set(batch));
-    for (const name of batch.filter(name => !inUse.has(name))) {
-      await removeQuietly(services.files, `${mediaFolder}/${name}`);
-      await step(1);
-    }
-    await step(inUse.size);
-  }
+export async function sweepFiles(store: Store, names: string[]): Promise<void> {
+  const { services, mediaFolder } = store;
+  await mapPaced(services, await findStrays(store, names), name =>
+    removeQuietly(services.files, `${mediaFolder}/${name}`)
+  );
 }
 
-async function namesInUse(
-  journal: Journal,
+/**
+ * Sweeps a whole folder's names. A damaged index can hide a row without any
+ * error, so nothing goes until SQLite has vouched for both tables.
+ */
+export async function sweepFolder(
+  store: Store,
   names: string[]
-): Promise<Set<string>> {
-  const rows = await journal.read(db =>
+): Promise<void> {
+  const strays = await findStrays(store, names);
+  if (strays.length === 0) return;
+  const intact = await store
+    .read(
+      async db =>
+        (await isIntact(db, attachments)) && isIntact(db, projectPhotos)
+    )
+    .catch(() => false);
+  if (intact) await sweepFiles(store, strays);
+}
+
+/** A name that could not be looked up counts as in use. */
+async function findStrays(store: Store, names: string[]): Promise<string[]> {
+  const step = pace(store.services, names.length);
+  const strays: string[] = [];
+  for (let start = 0; start < names.length; start += SWEEP_BATCH) {
+    const batch = names.slice(start, start + SWEEP_BATCH);
+    const inUse = await namesInUse(store, batch).catch(() => new Set(batch));
+    strays.push(...batch.filter(name => !inUse.has(name)));
+    await step(batch.length);
+  }
+  return strays;
+}
+
+async function namesInUse(store: Store, names: string[]): Promise<Set<string>> {
+  const rows = await store.read(db =>
     db
       .select({ file: attachments.file })
       .from(attachments)
