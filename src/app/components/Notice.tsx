@@ -37,3 +37,11 @@ export default function Notice({
     </View>
   );
 }
+
+export function Explanation({ text }: { text: string }): ReactElement {
+  return (
+    <Text tone="muted" className="mb-1 text-center">
+      {text}
+    </Text>
+  );
+}

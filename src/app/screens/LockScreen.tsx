@@ -1,8 +1,8 @@
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ErrorText, Text } from '~/common/ui';
-import Notice from '../components/Notice';
+import { Button, ErrorText } from '~/common/ui';
+import Notice, { Explanation } from '../components/Notice';
 import WaxSeal from '../components/WaxSeal';
 import { useLoaded } from '../hooks/useLoaded';
 import { useLock } from '../hooks/useLock';
@@ -76,13 +76,5 @@ function Unlock({ state }: { state: LockState }): ReactElement {
         </>
       )}
     </>
-  );
-}
-
-function Explanation({ text }: { text: string }): ReactElement {
-  return (
-    <Text tone="muted" className="mb-1 text-center">
-      {text}
-    </Text>
   );
 }

@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useContext } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
+import { CurtainContext } from '../contexts/CurtainContext';
 import { useTheme } from '../theme';
 import Field from './Field';
 
@@ -17,6 +18,7 @@ export default function TextField({
   error?: string | undefined;
 }): ReactElement {
   const { colors } = useTheme();
+  const covered = useContext(CurtainContext);
   return (
     <Field label={label} right={right} error={error}>
       <TextInput
@@ -28,6 +30,7 @@ export default function TextField({
         importantForAutofill="no"
         textAlignVertical={props.multiline ? 'top' : 'center'}
         {...props}
+        {...(covered && { readOnly: true })}
       />
     </Field>
   );

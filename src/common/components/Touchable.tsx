@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useContext } from 'react';
 import { Pressable, type PressableProps } from 'react-native';
+import { CurtainContext } from '../contexts/CurtainContext';
 import { usePress } from '../hooks/usePress';
 
 export type TouchableProps = Omit<PressableProps, 'onPress'> & {
@@ -14,12 +15,15 @@ export default function Touchable({
   ...props
 }: TouchableProps): ReactElement {
   const [handlePress] = usePress(onPress);
+  // Android lets a hardware keyboard reach controls that are covered.
+  const covered = useContext(CurtainContext);
   return (
     <Pressable
       role="button"
       className={`min-h-11 min-w-11 active:scale-95 active:opacity-90 ${props.disabled ? 'opacity-50' : ''} ${className}`}
       onPress={handlePress}
       {...props}
+      {...(covered && { disabled: true, focusable: false })}
     />
   );
 }

@@ -2,6 +2,7 @@ import {
   createContext,
   type ReactElement,
   type ReactNode,
+  useContext,
   useMemo,
   useState
 } from 'react';
@@ -11,6 +12,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import Concealed from '../components/Concealed';
 import { useTheme } from '../theme';
+import { CurtainContext, leaveApp } from './CurtainContext';
 
 export interface Sheets {
   /**
@@ -103,6 +105,7 @@ export function SheetProvider({
 function SheetLayer({ layer }: { layer: Layer }): ReactElement {
   const { width, height } = useSafeAreaFrame();
   const { dark } = useTheme();
+  const covered = useContext(CurtainContext);
   const duration = useReducedMotion() ? 1 : 300;
   // The library reports no hiding for a modal that it never showed.
   const [shown, setShown] = useState(false);
@@ -129,7 +132,8 @@ function SheetLayer({ layer }: { layer: Layer }): ReactElement {
       backdropOpacity={dark ? 0.6 : 0.3}
       useNativeDriver
       style={{ margin: 0 }}
-      onBackButtonPress={layer.onBack ?? handleDismiss}
+      // A sheet that opens beneath a cover hears Back before the cover does.
+      onBackButtonPress={covered ? leaveApp : (layer.onBack ?? handleDismiss)}
       onModalShow={() => setShown(true)}
       onModalHide={layer.onClosed}
     >

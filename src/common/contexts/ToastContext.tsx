@@ -3,7 +3,10 @@ import {
   type ReactElement,
   type ReactNode,
   useCallback,
-  useRef
+  useContext,
+  useEffect,
+  useRef,
+  useState
 } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import {
@@ -14,6 +17,7 @@ import Toasts from 'react-native-toast-notifications';
 import Icon from '../components/Icon';
 import Text from '../components/Text';
 import { HUES } from '../palette';
+import { CurtainContext } from './CurtainContext';
 
 const LOOKS = {
   success: { icon: 'check-circle', hue: 'green' },
@@ -35,11 +39,22 @@ export function ToastProvider({
   const toasts = useRef<Toasts>(null);
   const { top } = useSafeAreaInsets();
   const { width } = useSafeAreaFrame();
-  const show = useCallback<ShowToast>((message, tone = 'success') => {
+  const [latest, setLatest] = useState<{ message: string; tone: Tone }>();
+  const show = useCallback<ShowToast>(
+    (message, tone = 'success') => setLatest({ message, tone }),
+    []
+  );
+
+  // A toast raised beneath a cover waits, so it is neither spoken nor missed.
+  const covered = useContext(CurtainContext);
+  const shown = useRef(latest);
+  useEffect(() => {
+    if (covered || !latest || latest === shown.current) return;
+    shown.current = latest;
     toasts.current?.hideAll();
-    toasts.current?.show(message, { type: tone });
-    AccessibilityInfo.announceForAccessibility(message);
-  }, []);
+    toasts.current?.show(latest.message, { type: latest.tone });
+    AccessibilityInfo.announceForAccessibility(latest.message);
+  }, [covered, latest]);
 
   return (
     <ToastContext value={show}>

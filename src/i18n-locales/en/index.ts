@@ -3,6 +3,7 @@ import backup from './backup';
 import camera from './camera';
 import capsule from './capsule';
 import capsules from './capsules';
+import checkup from './checkup';
 import common from './common';
 import create from './create';
 import dashboard from './dashboard';
@@ -27,6 +28,7 @@ export default {
   camera,
   capsule,
   capsules,
+  checkup,
   common,
   create,
   dashboard,

@@ -4,6 +4,7 @@ import backup from './backup';
 import camera from './camera';
 import capsule from './capsule';
 import capsules from './capsules';
+import checkup from './checkup';
 import common from './common';
 import create from './create';
 import dashboard from './dashboard';
@@ -28,6 +29,7 @@ export default {
   camera,
   capsule,
   capsules,
+  checkup,
   common,
   create,
   dashboard,

@@ -1,0 +1,130 @@
+// Check my capsules: decrypts everything into nowhere, and changes nothing.
+import { eq } from 'drizzle-orm';
+import type { TextField } from '../archive/frames';
+import {
+  type Damage,
+  damagedFile,
+  type DamagedPart,
+  nameDamage
+} from '../backup/damage';
+import {
+  forEachRow,
+  type StoredMedia,
+  takeInventory
+} from '../backup/inventory';
+import { LOST_PHOTO_BYTES } from '../backup/lost';
+import { type Draft, loadDraft } from '../drafts/draft';
+import { unlessDamaged } from '../failure';
+import { type Job, mapPaced, pace, type Step } from '../job';
+import { countRecords, type RecordCounts } from '../journal/contents';
+import type { Journal } from '../journal/journal';
+import { type Place, unsealField } from '../storage/fields';
+import {
+  capsules,
+  predictions,
+  projectPhotos,
+  projects
+} from '../storage/schema';
+import { isFileSound } from '../storage/sealedFiles';
+
+export interface Checkup {
+  checked: RecordCounts & { files: number };
+  damage: Damage[];
+  draftDamage: DamagedPart['part'][];
+}
+
+/** On the ring, a record counts as much as this many bytes of media. */
+const RECORD_WEIGHT = 50_000;
+
+async function checkTexts(
+  journal: Journal,
+  step: Step
+): Promise<DamagedPart[]> {
+  const damaged: DamagedPart[] = [];
+  const checking =
+    <Field extends TextField>(kind: DamagedPart['kind'], ...parts: Field[]) =>
+    async (row: { id: string } & Record<Field, Uint8Array>): Promise<void> => {
+      for (const part of parts) {
+        const place = `${kind}s/${row.id}/${part}` as Place;
+        const text = await unlessDamaged(
+          unsealField(journal, place, row[part])
+        );
+        if (text === null) damaged.push({ kind, id: row.id, part, place });
+      }
+      await step(RECORD_WEIGHT);
+    };
+  await forEachRow(
+    journal,
+    db => db.select().from(capsules).orderBy(capsules.id),
+    checking('capsule', 'title', 'body')
+  );
+  await forEachRow(
+    journal,
+    db => db.select().from(projects).orderBy(projects.id),
+    checking('project', 'title')
+  );
+  await forEachRow(
+    journal,
+    db => db.select().from(predictions).orderBy(predictions.id),
+    checking('prediction', 'statement')
+  );
+  return damaged;
+}
+
+async function checkDraft(
+  journal: Journal,
+  { fields, attachments }: Draft,
+  step: Step
+): Promise<Checkup['draftDamage']> {
+  const parts: Checkup['draftDamage'] = fields ? [] : ['body'];
+  for (const file of attachments) {
+    if (!(await isFileSound(journal, file, step))) parts.push(file.kind);
+  }
+  return parts;
+}
+
+/** What a backup holds, and the lost photos that it has stopped asking about. */
+async function listMedia(journal: Journal): Promise<StoredMedia[]> {
+  const { media } = await takeInventory(journal, null, new Set());
+  const lost = await journal.read(db =>
+    db
+      .select()
+      .from(projectPhotos)
+      .where(eq(projectPhotos.bytes, LOST_PHOTO_BYTES))
+  );
+  return media.concat(
+    lost.map(row => ({ ...row, frame: 'projectPhoto', table: 'projectPhotos' }))
+  );
+}
+
+/** Writes wait meanwhile, so a file that is being deleted is never damage. */
+export const checkEverything = (
+  journal: Journal,
+  job?: Job
+): Promise<Checkup> =>
+  journal.exclusively(async () => {
+    const records = await journal.read(countRecords);
+    const media = await listMedia(journal);
+    const draft = await loadDraft(journal);
+    const files = [...media, ...(draft?.attachments ?? [])];
+    const total = files.reduce(
+      (sum, { bytes }) => sum + bytes,
+      RECORD_WEIGHT *
+        (records.capsules + records.projects + records.predictions)
+    );
+    const step = pace(journal.services, total, job);
+
+    const damaged = await checkTexts(journal, step);
+    for (const file of media) {
+      if (!(await isFileSound(journal, file, step))) {
+        damaged.push(damagedFile(file));
+      }
+    }
+    return {
+      checked: { ...records, files: files.length },
+      draftDamage: draft ? await checkDraft(journal, draft, step) : [],
+      damage: await mapPaced(journal.services, damaged, part =>
+        nameDamage(journal, part)
+      )
+    };
+  });
