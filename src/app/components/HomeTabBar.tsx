@@ -46,7 +46,7 @@ export default function HomeTabBar({
               onPress={() => navigation.navigate(name)}
             >
               <View
-                className={`h-8 w-14 items-center justify-center rounded-2xl ${name === CREATE ? 'bg-primary' : fill}`}
+                className={`h-8 items-center justify-center rounded-2xl ${name === CREATE ? 'w-8 bg-primary' : `w-14 ${fill}`}`}
               >
                 <Icon
                   name={icon}

@@ -25,6 +25,8 @@ import { useWriteArchive } from '../hooks/useWriteArchive';
 import { testFile, type UnlockedFile } from '../lib/backup/archiveFile';
 import { createBackup } from '../lib/backup/backup';
 import { markBackupSaved, readBackupStatus } from '../lib/backup/lastBackup';
+import { OPENER_MIME, writeOpenerFile } from '../lib/backup/openerFile';
+import { shareAndRemove } from '../lib/storage/scratch';
 
 export default function BackupScreen(): ReactElement {
   const { t } = useTranslation();
@@ -60,6 +62,15 @@ export default function BackupScreen(): ReactElement {
   };
   const handleTest = (): Promise<void> =>
     attempt(() => withPickedArchive(readThrough), t('backup.test.failed'));
+  const handleShareOpener = (): Promise<void> =>
+    attempt(async () => {
+      const { services } = journal;
+      await shareAndRemove(
+        services,
+        await writeOpenerFile(services),
+        OPENER_MIME
+      );
+    });
   const handleRestore = (): Promise<boolean> => restore({ journal });
 
   return (
@@ -102,6 +113,12 @@ export default function BackupScreen(): ReactElement {
               label={t('backup.test.row')}
               hint={t('backup.test.hint')}
               onPress={handleTest}
+            />
+            <LinkRow
+              icon="web"
+              label={t('backup.opener.row')}
+              hint={t('backup.opener.hint')}
+              onPress={handleShareOpener}
             />
           </RowGroup>
         </ScrollBody>

@@ -29,7 +29,6 @@ export default function Screen({
   const pushed = navigator === 'stack';
   return (
     <View
-      role="main"
       className="flex-1 bg-page"
       style={{
         paddingTop: insets.top,
@@ -60,8 +59,10 @@ export default function Screen({
       </View>
       <View className="flex-1">{children}</View>
       {footer && (
-        <View className="w-full max-w-content gap-2 self-center px-4 py-3">
-          {footer}
+        <View className="border-t border-line">
+          <View className="w-full max-w-content gap-2 self-center px-4 py-3">
+            {footer}
+          </View>
         </View>
       )}
     </View>

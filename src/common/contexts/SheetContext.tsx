@@ -11,7 +11,6 @@ import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import Concealed from '../components/Concealed';
-import { useTheme } from '../theme';
 import { CurtainContext, leaveApp } from './CurtainContext';
 
 export interface Sheets {
@@ -104,7 +103,6 @@ export function SheetProvider({
 
 function SheetLayer({ layer }: { layer: Layer }): ReactElement {
   const { width, height } = useSafeAreaFrame();
-  const { dark } = useTheme();
   const covered = useContext(CurtainContext);
   const duration = useReducedMotion() ? 1 : 300;
   // The library reports no hiding for a modal that it never showed.
@@ -129,7 +127,7 @@ function SheetLayer({ layer }: { layer: Layer }): ReactElement {
           onPress={handleDismiss}
         />
       }
-      backdropOpacity={dark ? 0.6 : 0.3}
+      backdropOpacity={0.45}
       useNativeDriver
       style={{ margin: 0 }}
       // A sheet that opens beneath a cover hears Back before the cover does.

@@ -37,6 +37,7 @@ export function ToastProvider({
   children: ReactNode;
 }): ReactElement {
   const toasts = useRef<Toasts>(null);
+  const lastTone = useRef<Tone>(null);
   const { top } = useSafeAreaInsets();
   const { width } = useSafeAreaFrame();
   const [latest, setLatest] = useState<{ message: string; tone: Tone }>();
@@ -51,14 +52,23 @@ export function ToastProvider({
   useEffect(() => {
     if (covered || !latest || latest === shown.current) return;
     shown.current = latest;
+    lastTone.current = tone;
     toasts.current?.hideAll();
     toasts.current?.show(latest.message, { type: latest.tone });
     AccessibilityInfo.announceForAccessibility(latest.message);
   }, [covered, latest]);
 
+  // A toast lies over the header, so good news leaves when the owner moves on.
+  const handleTouch = (): boolean => {
+    if (lastTone.current === 'success') toasts.current?.hideAll();
+    return false;
+  };
+
   return (
     <ToastContext value={show}>
-      {children}
+      <View className="flex-1" onStartShouldSetResponderCapture={handleTouch}>
+        {children}
+      </View>
       {/* Touches pass through, so a toast never blocks the Back button. */}
       <View
         className="absolute inset-x-0"
