@@ -8,7 +8,9 @@ import type { Journal } from '../lib/journal/journal';
 import type { Recover } from '../lib/journal/launch';
 import { useAttempt } from './useAttempt';
 import { useJob } from './useJob';
+import { useOfferAlerts } from './useOfferAlerts';
 import { usePickedArchive } from './usePickedArchive';
+import { useServices } from './useServices';
 
 type Target = { journal: Journal } | { recover: Recover };
 
@@ -19,8 +21,10 @@ type Target = { journal: Journal } | { recover: Recover };
 export function useRestore(): (target: Target) => Promise<boolean> {
   const { t } = useTranslation();
   const { show } = useSheets();
+  const { notifier } = useServices();
   const attempt = useAttempt();
   const notice = useNotice();
+  const offerAlerts = useOfferAlerts();
   const runJob = useJob();
   const toast = useToast();
   const withPickedArchive = usePickedArchive();
@@ -58,6 +62,13 @@ export function useRestore(): (target: Target) => Promise<boolean> {
       toast(t(`backup.${flow}.done`));
     };
     await attempt(() => withPickedArchive(bringIn), t('backup.restore.failed'));
-    return restored;
+    if (!restored) return false;
+    // A new phone has not been asked yet, and would remind of nothing.
+    await attempt(() =>
+      'journal' in target
+        ? offerAlerts(target.journal)
+        : notifier.requestPermission()
+    );
+    return true;
   };
 }

@@ -21,6 +21,7 @@ import { useFormat } from '../hooks/useFormat';
 import { useJournal } from '../hooks/useJournal';
 import { useLeaveGuard } from '../hooks/useLeaveGuard';
 import { useNow } from '../hooks/useNow';
+import { useOfferAlerts } from '../hooks/useOfferAlerts';
 import {
   MAX_STATEMENT_LENGTH,
   PREDICTION_CATEGORIES
@@ -45,6 +46,7 @@ export default function NewPredictionScreen({
   const fieldError = useFieldError();
   const format = useFormat();
   const journal = useJournal();
+  const offerAlerts = useOfferAlerts();
   const toast = useToast();
   const form = useForm<PredictionFields>({
     resolver: zodResolver(predictionRules),
@@ -80,6 +82,7 @@ export default function NewPredictionScreen({
     journal.services.system.haptic('seal');
     navigation.popTo(PREDICTIONS, { tab: 'locked' });
     toast(t('predictions.form.done', { date: format.date(revealAt) }));
+    await offerAlerts(journal);
   };
 
   return (
