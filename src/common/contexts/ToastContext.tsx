@@ -37,7 +37,6 @@ export function ToastProvider({
   children: ReactNode;
 }): ReactElement {
   const toasts = useRef<Toasts>(null);
-  const lastTone = useRef<Tone>(null);
   const { top } = useSafeAreaInsets();
   const { width } = useSafeAreaFrame();
   const [latest, setLatest] = useState<{ message: string; tone: Tone }>();
@@ -52,7 +51,6 @@ export function ToastProvider({
   useEffect(() => {
     if (covered || !latest || latest === shown.current) return;
     shown.current = latest;
-    lastTone.current = tone;
     toasts.current?.hideAll();
     toasts.current?.show(latest.message, { type: latest.tone });
     AccessibilityInfo.announceForAccessibility(latest.message);
@@ -60,7 +58,7 @@ export function ToastProvider({
 
   // A toast lies over the header, so good news leaves when the owner moves on.
   const handleTouch = (): boolean => {
-    if (lastTone.current === 'success') toasts.current?.hideAll();
+    if (latest?.tone === 'success') toasts.current?.hideAll();
     return false;
   };
 
