@@ -1,14 +1,5 @@
-import {
-  addDays,
-  eachDayOfInterval,
-  eachWeekOfInterval,
-  endOfDay,
-  endOfMonth,
-  endOfWeek,
-  startOfDay,
-  startOfMonth,
-  startOfWeek
-} from 'date-fns';
+import { getDaysInMonth } from 'date-fns';
+import { daysInWeek } from 'date-fns/constants';
 import type { Region } from '../services/system';
 
 /** Whole local days, from their first millisecond to their last. */
@@ -19,19 +10,37 @@ export interface Period {
 
 type Week = Pick<Region, 'weekStartsOn'>;
 
-export function daysOfWeek(now: number, { weekStartsOn }: Week): Period[] {
-  const start = startOfWeek(now, { weekStartsOn });
-  return eachDayOfInterval({ start, end: addDays(start, 6) }).map(day => ({
-    first: day.getTime(),
-    last: endOfDay(day).getTime()
-  }));
+/**
+ * Days are numbered as in the month of `today`, and may run past either end.
+ * A period ends where the next day starts, since 23:59 can come twice.
+ */
+function periodOf(today: Date, firstDay: number, lastDay: number): Period {
+  const startOf = (day: number): number =>
+    new Date(today.getFullYear(), today.getMonth(), day).getTime();
+  return { first: startOf(firstDay), last: startOf(lastDay + 1) - 1 };
+}
+
+const weekStart = (today: Date, { weekStartsOn }: Week): number =>
+  today.getDate() - ((today.getDay() - weekStartsOn + daysInWeek) % daysInWeek);
+
+export function daysOfWeek(now: number, week: Week): Period[] {
+  const today = new Date(now);
+  const start = weekStart(today, week);
+  return Array.from({ length: daysInWeek }, (_, index) =>
+    periodOf(today, start + index, start + index)
+  );
 }
 
 /** The first and the last week are cut where the month begins and ends. */
-export function weeksOfMonth(now: number, { weekStartsOn }: Week): Period[] {
-  const month = { start: startOfMonth(now), end: endOfMonth(now) };
-  return eachWeekOfInterval(month, { weekStartsOn }).map(day => ({
-    first: Math.max(+startOfDay(day), +month.start),
-    last: Math.min(+endOfWeek(day, { weekStartsOn }), +month.end)
-  }));
+export function weeksOfMonth(now: number, week: Week): Period[] {
+  const today = new Date(now);
+  const lastDay = getDaysInMonth(today);
+  const periods: Period[] = [];
+  let start = weekStart(today, week);
+  while (start > 1) start -= daysInWeek;
+  for (; start <= lastDay; start += daysInWeek) {
+    const end = start + daysInWeek - 1;
+    periods.push(periodOf(today, Math.max(start, 1), Math.min(end, lastDay)));
+  }
+  return periods;
 }

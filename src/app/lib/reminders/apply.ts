@@ -12,30 +12,44 @@ import {
 /** One fixed line for each kind. None holds the owner's words. */
 export type AlertTexts = Record<AlertTarget['kind'], string>;
 
+/** The time for which each alert was last scheduled, by its id. */
+type Armed = Map<string, number>;
+
 /**
- * Schedules everything again, because Android lists alerts that it has
- * disarmed. Stable ids keep that from doubling any, and a wanted alert is never
+ * Stable ids keep any alert from doubling, and a wanted alert is never
  * cancelled first, so dying halfway drops none.
  */
 async function applyPlan(
   notifier: Notifier,
   { upcoming, inFlight, daily }: ReminderPlan,
-  texts: AlertTexts
+  texts: AlertTexts,
+  armed: Armed
 ): Promise<void> {
   const wanted = new Set([...upcoming, ...inFlight].map(alert => alert.id));
   if (daily) wanted.add(DAILY_ALERT_ID);
-  const pending = await notifier.pendingIds().catch(() => []);
+  const pending = await notifier.pendingIds().catch((): string[] => []);
   // One refused call must not keep the others from being made.
   await Promise.allSettled(
     pending.filter(id => !wanted.has(id)).map(id => notifier.cancel(id))
   );
   await Promise.allSettled([
-    ...upcoming.map(({ id, fireAt, kind }) =>
-      notifier.schedule(id, fireAt, texts[kind])
-    ),
+    ...upcoming
+      .filter(
+        ({ id, fireAt }) => armed.get(id) !== fireAt || !pending.includes(id)
+      )
+      .map(async ({ id, fireAt, kind }) => {
+        const result = await notifier.schedule(id, fireAt, texts[kind]);
+        if (result === 'scheduled') armed.set(id, fireAt);
+      }),
     daily && notifier.scheduleDaily(DAILY_ALERT_ID, daily, texts.daily)
   ]);
 }
+
+/**
+ * `all` schedules every alert again, because Android lists alerts that it
+ * disarmed while the app was away. `changes` spares those that stand.
+ */
+export type Scope = 'all' | 'changes';
 
 /**
  * Gives the function that brings the phone's alerts in line with the journal.
@@ -44,15 +58,22 @@ async function applyPlan(
 export function createRescheduler(
   journal: Journal,
   texts: AlertTexts
-): () => Promise<void> {
+): (scope?: Scope) => Promise<ReminderPlan> {
   const { clock, notifier } = journal.services;
   const runs = new Mutex();
-  let next: Promise<void> | null = null;
-  return () =>
-    (next ??= runs.runExclusive(async () => {
+  let armed: Armed = new Map();
+  let next: Promise<ReminderPlan> | null = null;
+  return (scope = 'all') => {
+    if (scope === 'all') armed = new Map();
+    return (next ??= runs.runExclusive(async () => {
       next = null;
-      const now = clock.now();
-      const awaited = await journal.read(db => readAwaited(db, now));
-      await applyPlan(notifier, planReminders(awaited, now), texts);
+      // The queue can be long, so the clock is read at its end.
+      const plan = await journal.read(async db => {
+        const now = clock.now();
+        return planReminders(await readAwaited(db, now), now);
+      });
+      await applyPlan(notifier, plan, texts, armed);
+      return plan;
     }));
+  };
 }

@@ -12,6 +12,9 @@ export const DELIVERY_GRACE_MS = millisecondsInHour;
 
 const PROJECT_REMINDER_HOUR = 9;
 
+/** After a flight east, a project's alert still waits for the old zone's hour. */
+const PROJECT_GRACE_MS = DELIVERY_GRACE_MS + 25 * millisecondsInHour;
+
 export const DAILY_ALERT_ID = 'daily';
 
 const DATED_KINDS = ['capsule', 'prediction', 'project'] as const;
@@ -75,7 +78,10 @@ export function planReminders(
       .filter(({ fireAt }) => fireAt > now)
       .slice(0, MAX_DATED_ALERTS),
     inFlight: alerts.filter(
-      ({ fireAt }) => fireAt <= now && fireAt > now - DELIVERY_GRACE_MS
+      ({ kind, fireAt }) =>
+        fireAt <= now &&
+        now - fireAt <
+          (kind === 'project' ? PROJECT_GRACE_MS : DELIVERY_GRACE_MS)
     ),
     daily: settings.dailyReminder ? parseTime(settings.reminderTime) : null
   };

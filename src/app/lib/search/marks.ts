@@ -32,7 +32,8 @@ export function markWords(text: string, words: string[]): Piece[] {
     const { length } = fold(character);
     const marked = hits.subarray(offset, offset + length).includes(1);
     const last = pieces.at(-1);
-    if (last?.marked === marked) last.text += character;
+    if (last && (last.marked === marked || length === 0))
+      last.text += character;
     else pieces.push({ text: character, marked });
     start += character.length;
     offset += length;
