@@ -5,6 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Concealed } from '~/common/ui';
 import HomeTabBar from './components/HomeTabBar';
 import { useInterruptedPick } from './hooks/useInterruptedPick';
+import { useAlertTaps } from './hooks/useAlertTaps';
 import { HOME, type StackParams, type TabParams, TIMELINE } from './screens';
 import TimelineScreen from './screens/TimelineScreen';
 
@@ -58,6 +59,7 @@ function Home(): ReactElement {
 }
 
 export default function Routes(): ReactElement {
+  useAlertTaps();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name={HOME} component={Home} />

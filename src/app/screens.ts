@@ -35,7 +35,8 @@ export type StackParams = {
   /** Edits the one draft. */
   COMPOSE: undefined;
   LOCKED_DETAIL: { id: string };
-  REVEAL: { id: string };
+  /** `early` follows the owner's yes to Open early. */
+  REVEAL: { id: string; early?: boolean };
   TRAVELER: undefined;
   NEW_PROJECT: undefined;
   PROJECT: { id: string };

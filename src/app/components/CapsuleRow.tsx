@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { endOfDay, startOfDay } from 'date-fns';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,10 +16,32 @@ import { useNow } from '../hooks/useNow';
 import type { Capsule } from '../lib/capsules/capsules';
 import { capsuleState } from '../lib/capsules/rules';
 import { minutesLeft } from '../lib/time/countdown';
-import { dayOf } from '../lib/time/days';
 import { LOCKED_DETAIL, REVEAL } from '../screens';
 import { CATEGORY_LOOKS } from './categoryLooks';
 import WaitBar from './WaitBar';
+
+function Countdown({ until }: { until: number }): ReactElement {
+  const format = useFormat();
+  const minutes = useNow(now => minutesLeft(until, now));
+  return (
+    <Text variant="mono" tone="muted">
+      {format.countdown(minutes)}
+    </Text>
+  );
+}
+
+/** Keeps the spoken countdown current without redrawing its children. */
+function SpokenRow({
+  lockedUntil,
+  describe,
+  ...props
+}: TouchableProps & {
+  lockedUntil: number | null;
+  describe: (minutes: number) => string;
+}): ReactElement {
+  const minutes = useNow(now => minutesLeft(lockedUntil ?? now, now));
+  return <Touchable aria-label={describe(minutes)} {...props} />;
+}
 
 /** A capsule in any list. A press leads to Locked Detail or to Reveal. */
 function CapsuleRow({
@@ -41,22 +64,27 @@ function CapsuleRow({
 
   const state = useNow(now => capsuleState(capsule, now));
   const locked = state === 'locked';
-  const minutes = useNow(now => (locked ? minutesLeft(unlockAt, now) : 0));
   const moment = openedAt ?? unlockAt;
-  const when =
-    useNow(dayOf) === dayOf(moment) ? format.time(moment) : format.date(moment);
-  const status = locked
-    ? t('capsule.opensIn', { time: format.spokenCountdown(minutes) })
-    : t(openedEarly ? 'capsule.openedEarly' : `capsule.states.${state}`);
+  const [dayFrom, dayTo] = [+startOfDay(moment), +endOfDay(moment)];
+  const today = useNow(now => now >= dayFrom && now <= dayTo);
+  const when = today ? format.time(moment) : format.date(moment);
+  const status = t(
+    openedEarly ? 'capsule.openedEarly' : `capsule.states.${state}`
+  );
+  const describe = (minutes: number): string =>
+    [
+      title,
+      t(`capsule.categories.${category}`),
+      locked
+        ? t('capsule.opensIn', { time: format.spokenCountdown(minutes) })
+        : status,
+      when
+    ].join(', ');
 
   return (
-    <Touchable
-      aria-label={[
-        title,
-        t(`capsule.categories.${category}`),
-        status,
-        when
-      ].join(', ')}
+    <SpokenRow
+      lockedUntil={locked ? unlockAt : null}
+      describe={describe}
       onPress={() =>
         navigation.navigate(locked ? LOCKED_DETAIL : REVEAL, { id })
       }
@@ -72,9 +100,7 @@ function CapsuleRow({
                 {when}
               </Text>
               {locked ? (
-                <Text variant="mono" tone="muted">
-                  {format.countdown(minutes)}
-                </Text>
+                <Countdown until={unlockAt} />
               ) : (
                 <Tag
                   label={status}
@@ -89,7 +115,7 @@ function CapsuleRow({
           <WaitBar from={createdAt} until={unlockAt} hue={look.hue} />
         )}
       </Card>
-    </Touchable>
+    </SpokenRow>
   );
 }
 

@@ -3,7 +3,9 @@ import {
   type ReactElement,
   type ReactNode,
   useContext,
+  useEffect,
   useMemo,
+  useRef,
   useState
 } from 'react';
 import { Keyboard, Pressable } from 'react-native';
@@ -26,8 +28,11 @@ export interface Sheets {
       onBack?: () => void;
     }
   ): Promise<Result | undefined>;
-  /** Dismisses every sheet that the owner could dismiss. */
-  dismissAll(): void;
+  /**
+   * Dismisses every sheet that the owner could dismiss. Resolves once those
+   * have closed, and the others too.
+   */
+  dismissAll(): Promise<void>;
 }
 
 interface Layer {
@@ -53,6 +58,12 @@ export function SheetProvider({
   children: ReactNode;
 }): ReactElement {
   const [layers, setLayers] = useState<Layer[]>([]);
+  const awaitingNone = useRef<(() => void)[]>([]);
+  useEffect(() => {
+    if (layers.length > 0) return;
+    for (const resolve of awaitingNone.current.splice(0)) resolve();
+  }, [layers]);
+
   const sheets = useMemo((): Sheets => {
     const closeWhere = (matches: (layer: Layer) => boolean): void => {
       Keyboard.dismiss();
@@ -61,7 +72,11 @@ export function SheetProvider({
       );
     };
     return {
-      dismissAll: () => closeWhere(layer => layer.dismiss !== null),
+      dismissAll: () =>
+        new Promise(resolve => {
+          awaitingNone.current.push(resolve);
+          closeWhere(layer => layer.dismiss !== null);
+        }),
       show: (render, { dismissable, onBack } = { dismissable: true }) =>
         new Promise(resolve => {
           const key = nextKey++;

@@ -1,4 +1,4 @@
-import { eq, getTableColumns, inArray, isNull } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, isNull, sql } from 'drizzle-orm';
 import { Failure, unlessDamaged } from '../failure';
 import { enforce, isBlank } from '../input';
 import { mapPaced } from '../job';
@@ -62,16 +62,26 @@ export const findCapsule = async (
   id: string
 ): Promise<Capsule | null> => (await findCapsules(journal, [id]))[0] ?? null;
 
-/** A page of the unopened capsules, soonest first. */
+/** A page of the unopened capsules, soonest first, from `after` on. */
 export async function listUnopened(
   journal: Journal,
-  { offset, limit }: { offset: number; limit: number }
+  {
+    after,
+    offset = 0,
+    limit
+  }: { after?: Capsule | undefined; offset?: number; limit: number }
 ): Promise<Capsule[]> {
   const rows = await journal.read(db =>
     db
       .select(outsideColumns)
       .from(capsules)
-      .where(isNull(capsules.openedAt))
+      .where(
+        and(
+          isNull(capsules.openedAt),
+          after &&
+            sql`(${capsules.unlockAt}, ${capsules.id}) > (${after.unlockAt}, ${after.id})`
+        )
+      )
       .orderBy(capsules.unlockAt, capsules.id)
       .limit(limit)
       .offset(offset)
@@ -91,7 +101,7 @@ async function requireRow(db: Db, id: string): Promise<CapsuleRow> {
 /**
  * Gives the letter, and marks the capsule opened once that has decrypted. A
  * damaged letter gives null and changes nothing. Only `early` opens a locked
- * capsule.
+ * capsule. Reading an opened one again writes nothing.
  */
 export async function openCapsule(
   journal: Journal,
@@ -99,13 +109,16 @@ export async function openCapsule(
   { early = false }: { early?: boolean } = {}
 ): Promise<string | null> {
   const now = journal.services.clock.now();
+  const letterOf = (row: CapsuleRow): Promise<string | null> =>
+    unlessDamaged(unsealField(journal, `capsules/${id}/body`, row.body));
+  const stored = await journal.read(db => requireRow(db, id));
+  if (stored.openedAt !== null) return letterOf(stored);
+
   const open = async (db: Db): Promise<string | null> => {
     const row = await requireRow(db, id);
     const state = capsuleState(row, now);
     if (state === 'locked' && !early) throw new Failure('stillLocked');
-    const body = await unlessDamaged(
-      unsealField(journal, `capsules/${id}/body`, row.body)
-    );
+    const body = await letterOf(row);
     if (body !== null && state !== 'opened') {
       await db
         .update(capsules)

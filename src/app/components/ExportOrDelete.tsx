@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '~/common/ui';
+import { useDeleteCapsule } from '../hooks/useDeleteCapsule';
+import { useExportCapsule } from '../hooks/useExportCapsule';
+import type { Capsule } from '../lib/capsules/capsules';
+
+/** The foot of a capsule's own screens, locked or opened. */
+export default function ExportOrDelete({
+  capsule
+}: {
+  capsule: Capsule;
+}): ReactElement {
+  const { t } = useTranslation();
+  const exportCapsule = useExportCapsule();
+  const deleteCapsule = useDeleteCapsule();
+  return (
+    <View className="flex-row flex-wrap gap-3">
+      <Button
+        mode="tinted"
+        icon="export-variant"
+        label={t('backup.export.action')}
+        className="grow"
+        onPress={() => exportCapsule(capsule)}
+      />
+      <Button
+        mode="warning"
+        icon="trash-can-outline"
+        label={t('common.delete')}
+        className="grow"
+        onPress={() => deleteCapsule(capsule)}
+      />
+    </View>
+  );
+}

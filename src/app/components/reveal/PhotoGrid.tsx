@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Touchable } from '~/common/ui';
+import { usePhotoViewer } from '../../hooks/usePhotoViewer';
+import { usePlainCopy } from '../../hooks/usePlainCopy';
+import type { SealedFile } from '../../lib/storage/sealedFiles';
+import { CopiedPhoto } from '../media/SealedPhoto';
+
+const COLUMNS = 3;
+
+function Thumbnail({
+  photo,
+  name,
+  onPress
+}: {
+  photo: SealedFile;
+  name: string;
+  onPress: () => unknown;
+}): ReactElement {
+  const { t } = useTranslation();
+  const copy = usePlainCopy(photo);
+  return (
+    <Touchable
+      aria-label={
+        copy.failure === 'damaged' ? t('media.damaged', { name }) : name
+      }
+      className="flex-1 overflow-hidden bg-skeleton"
+      onPress={onPress}
+    >
+      <CopiedPhoto copy={copy} label="" contentFit="cover" />
+    </Touchable>
+  );
+}
+
+/** Rows of three. The photos left over lead, larger, so that no row has a gap. */
+export default function PhotoGrid({
+  photos
+}: {
+  photos: SealedFile[];
+}): ReactElement {
+  const { t } = useTranslation();
+  const showPhotos = usePhotoViewer();
+  const total = photos.length;
+  const leading = total % COLUMNS;
+  return (
+    <View className="overflow-hidden rounded-3xl">
+      <View className="-m-0.5 flex-row flex-wrap">
+        {photos.map((photo, index) => {
+          const across = index < leading ? leading : COLUMNS;
+          return (
+            <View
+              key={photo.id}
+              style={{
+                width: `${Math.floor(10_000 / across) / 100}%`,
+                aspectRatio: across === 1 ? 4 / 3 : 1
+              }}
+            >
+              <View className="absolute inset-0.5">
+                <Thumbnail
+                  photo={photo}
+                  name={t('media.photoOf', { number: index + 1, total })}
+                  onPress={() => showPhotos(photos, index, { shareable: true })}
+                />
+              </View>
+            </View>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

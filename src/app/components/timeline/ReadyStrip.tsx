@@ -1,0 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ColorCard, Icon, type Look, Text, Touchable } from '~/common/ui';
+import type { Capsule } from '../../lib/capsules/capsules';
+import type { Project } from '../../lib/traveler/projects';
+import { PREDICTIONS, PROJECT, REVEAL } from '../../screens';
+import { CATEGORY_LOOKS } from '../categoryLooks';
+import { PREDICTIONS_LOOK } from '../predictions/predictionLooks';
+import { PROJECT_LOOKS } from '../traveler/projectLooks';
+
+/** Two fit a phone, with the edge of a third to show that the strip scrolls. */
+const TILE_WIDTH = 156;
+
+function Tile({
+  title,
+  action,
+  onPress,
+  ...look
+}: Look & {
+  title: string;
+  action: string;
+  onPress: () => void;
+}): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  return (
+    <Touchable
+      aria-label={`${action}: ${title}`}
+      className="grow"
+      style={{
+        width: Math.min(TILE_WIDTH * Math.max(1, fontScale), width * 0.8)
+      }}
+      onPress={onPress}
+    >
+      <ColorCard compact className="min-h-32 grow" {...look}>
+        <Text variant="strong" tone="white">
+          {title}
+        </Text>
+        <View className="flex-row items-center gap-1">
+          <Text variant="button" tone="white" className="shrink">
+            {action}
+          </Text>
+          <Icon name="arrow-right" size={16} tone="white" />
+        </View>
+      </ColorCard>
+    </Touchable>
+  );
+}
+
+/** Quick access to whatever is waiting for the owner. */
+export default function ReadyStrip({
+  next,
+  toJudge,
+  projects
+}: {
+  next: Capsule | undefined;
+  toJudge: number;
+  projects: Project[];
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      alwaysBounceHorizontal={false}
+      className="-mx-4"
+      contentContainerClassName="grow gap-3 px-4"
+    >
+      {next && (
+        <Tile
+          {...CATEGORY_LOOKS[next.category]}
+          title={next.title ?? t('capsule.damagedTitle')}
+          action={t('timeline.tiles.open')}
+          onPress={() => navigation.navigate(REVEAL, { id: next.id })}
+        />
+      )}
+      {toJudge > 0 && (
+        <Tile
+          {...PREDICTIONS_LOOK}
+          title={t('timeline.tiles.predictions', { count: toJudge })}
+          action={t('timeline.tiles.judge')}
+          onPress={() => navigation.navigate(PREDICTIONS, { tab: 'toJudge' })}
+        />
+      )}
+      {projects.map(({ id, type, title }) => (
+        <Tile
+          key={id}
+          {...PROJECT_LOOKS[type]}
+          title={title ?? t('capsule.damagedTitle')}
+          action={t('timeline.tiles.addAfter')}
+          onPress={() => navigation.navigate(PROJECT, { id })}
+        />
+      ))}
+    </ScrollView>
+  );
+}
