@@ -9,6 +9,7 @@ import type { Recording } from '~/app/lib/services/voice';
 import type { CameraProps, NativeViews } from '~/app/nativeViews';
 import type { Handset } from '../handset/handset';
 import type { BrowserFiles } from './files';
+import { toJpeg } from './pictures';
 import { recordStream, stopTracks } from './recording';
 import { requirePermission } from './systemScreens';
 
@@ -22,12 +23,6 @@ async function openCamera(
     audio,
     video: { facingMode: facing === 'front' ? 'user' : 'environment' }
   });
-}
-
-function grabFrame(video: HTMLVideoElement): Promise<Blob> {
-  const canvas = new OffscreenCanvas(video.videoWidth, video.videoHeight);
-  canvas.getContext('2d')?.drawImage(video, 0, 0);
-  return canvas.convertToBlob({ type: 'image/jpeg' });
 }
 
 export const createCamera = (
@@ -72,8 +67,9 @@ export const createCamera = (
     useImperativeHandle(ref, () => ({
       async takePhoto() {
         await showing.current;
-        if (!viewfinder.current) throw new Error('The camera is closed');
-        const photo = await grabFrame(viewfinder.current);
+        const video = viewfinder.current;
+        if (!video) throw new Error('The camera is closed');
+        const photo = await toJpeg(video, video.videoWidth, video.videoHeight);
         const uri = await files.takeCopy(photo);
         return { kind: 'photo', uri, mime: photo.type, durationSec: null };
       },

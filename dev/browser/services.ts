@@ -13,6 +13,7 @@ import { ciphers } from '../../opener/webCiphers';
 import DateTimePicker from './DateTimePicker';
 import { createBrowserFiles } from './files';
 import { createMedia } from './media';
+import { blobOf } from './pictures';
 import { region } from './region';
 import { createSharing } from './sharing';
 import { sql } from './sql';
@@ -62,7 +63,7 @@ export function createStandIns(handset: Handset): Handed {
           quality: 0.92,
           result: 'data-uri'
         });
-        return files.takeCopy(await (await fetch(jpeg)).blob());
+        return files.takeCopy(await blobOf(jpeg));
       }
     }
   };

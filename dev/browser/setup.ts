@@ -1,4 +1,5 @@
 import { type SQL, sql } from 'drizzle-orm';
+import { startOver } from '~/app/lib/journal/contents';
 import type { Journal } from '~/app/lib/journal/journal';
 import { launch } from '~/app/lib/journal/launch';
 import type { Services } from '~/app/lib/services';
@@ -11,7 +12,10 @@ import {
 } from '~/app/lib/storage/schema';
 import { createHandset, type Handset } from '../handset/handset';
 import { tapAlert } from '../handset/notifier';
+import { addSamples } from '../samples/samples';
+import { SAMPLE_SIZES } from '../samples/sizes';
 import { fileAt, namesIn, removeAt } from './opfs';
+import { photograph } from './pictures';
 import { type Setup, SETUP_KEY } from './storage';
 
 /** Past the IV, so inside the first chunk. */
@@ -50,8 +54,18 @@ const DAMAGES: Record<
 async function setUpJournal(
   handset: Handset,
   journal: Journal,
-  { premium, biometricLock, damage }: Setup
+  { samples, biometricLock, damage, ...plan }: Setup
 ): Promise<void> {
+  const isNamedSize = typeof samples === 'string';
+  if (samples !== undefined) {
+    await startOver(journal);
+    await addSamples(
+      journal,
+      isNamedSize ? SAMPLE_SIZES[samples] : { count: samples },
+      photograph
+    );
+  }
+  const premium = plan.premium ?? (isNamedSize || undefined);
   if (premium !== undefined) {
     if (premium) handset.set({ purchased: true });
     const purchaseToken = premium ? 'test-purchase' : '';

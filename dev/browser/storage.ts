@@ -13,7 +13,10 @@ export interface Setup {
   tappedAlert?: string;
   premium?: boolean;
   biometricLock?: boolean;
-  /** A named size, or that many capsules without media. */
+  /**
+   * Replaces every record. A named size brings premium, unless that is set
+   * above. A number gives that many text capsules, half of them opened.
+   */
   samples?: SampleSize | number;
   damage?: 'unreadableDatabase' | 'newerDatabase' | 'storedFile';
 }
