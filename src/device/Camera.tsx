@@ -54,8 +54,6 @@ export default function Camera({
 
   return (
     <CameraView
-      // iOS reports ready only once for each view.
-      key={`${facing} ${mode} ${muted}`}
       ref={camera}
       style={StyleSheet.absoluteFill}
       facing={facing}
