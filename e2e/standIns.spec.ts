@@ -209,3 +209,23 @@ test('the guards see page errors and tell this machine from others', async ({
     )
   ).toEqual([false, false, true]);
 });
+
+test('each row keeps its own BLOB, in the order asked', async ({
+  page,
+  phone
+}) => {
+  await phone.start();
+  const rows = await page.evaluate(async () => {
+    const { query } = await window.services.sql.open('blobs.db');
+    await query('CREATE TABLE items (n, data)');
+    for (const n of [1, 3, 2]) {
+      await query('INSERT INTO items VALUES (?, ?)', [n, Uint8Array.of(n, 0)]);
+    }
+    return query('SELECT n, n, data, ?, NULL FROM items ORDER BY n DESC', [
+      'b'
+    ]);
+  });
+  expect(rows).toEqual(
+    [3, 2, 1].map(n => [n, n, Uint8Array.of(n, 0), 'b', null])
+  );
+});

@@ -16,6 +16,15 @@ declare global {
   }
 }
 
+/** Waits until no other tab has the phone, and keeps it until this one closes. */
+export const holdPhone = (): Promise<void> =>
+  new Promise(resolve => {
+    void navigator.locks.request(HANDSET_KEY, () => {
+      resolve();
+      return new Promise(() => {});
+    });
+  });
+
 /** The phone as the last page left it, with the app freshly launched. */
 export function restoreHandset(): Handset {
   const handset = createHandset({

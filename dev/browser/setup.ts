@@ -77,6 +77,20 @@ async function setUpJournal(
   if (damage) await DAMAGES[damage](journal);
 }
 
+async function wipe(handset: Handset, what: Setup['erase']): Promise<void> {
+  for (const name of await namesIn('/')) await removeAt(`/${name}`);
+  const fresh = createHandset({ showsPanel: handset.get().showsPanel }).get();
+  const { permissions, pendingAlerts, shownAlerts } = fresh;
+  handset.set(
+    what === 'phone' ? fresh : { permissions, pendingAlerts, shownAlerts }
+  );
+}
+
+export function relaunch(setup: Setup = {}): void {
+  localStorage.setItem(SETUP_KEY, JSON.stringify(setup));
+  location.reload();
+}
+
 /** Does what was asked of this launch. It runs before the app does. */
 export async function runSetup(
   handset: Handset,
@@ -90,11 +104,7 @@ export async function runSetup(
     if (now !== undefined) handset.set({ clockOffset: now - Date.now() });
   };
 
-  if (erase) {
-    for (const name of await namesIn('/')) await removeAt(`/${name}`);
-    const { showsPanel } = handset.get();
-    handset.set(createHandset({ showsPanel }).get());
-  }
+  if (erase) await wipe(handset, erase);
   if (Object.keys(journalSetup).length > 0) {
     setClock();
     const launched = await launch(services);

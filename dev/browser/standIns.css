@@ -2,6 +2,7 @@
   color-scheme: light dark;
   --dev-text: #1c1917;
   --dev-muted: #57534e;
+  --dev-desk: #e4e1de;
   --dev-surface: #fff;
   --dev-fill: #efedeb;
   --dev-line: #d6d3d1;
@@ -12,6 +13,7 @@
   :root {
     --dev-text: #f5f5f4;
     --dev-muted: #b8b2ad;
+    --dev-desk: #171514;
     --dev-surface: #242221;
     --dev-fill: #383533;
     --dev-line: #4a4643;
@@ -107,4 +109,19 @@ textarea {
 
 .dev-prompt button:hover {
   background: var(--dev-fill);
+}
+
+/* Only a slow start shows its notice. */
+#root:empty::before {
+  content: attr(data-notice);
+  margin: auto;
+  color: var(--dev-muted);
+  font-size: 15px;
+  animation: dev-appear 200ms 500ms backwards;
+}
+
+@keyframes dev-appear {
+  from {
+    opacity: 0;
+  }
 }

@@ -6,7 +6,8 @@ export const SETUP_KEY = 'amberpost.setup';
 
 /** Done once at the next launch, before the app opens its database. */
 export interface Setup {
-  erase?: boolean;
+  /** Erasing only the app keeps the clock, the keystore and the purchase. */
+  erase?: 'app' | 'phone';
   /** The wall time at which the app launches. */
   now?: number;
   /** The id of the alert whose tap launches the app. */

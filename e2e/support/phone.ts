@@ -91,6 +91,13 @@ export class Phone {
     await this.launch(() => this.page.reload());
   }
 
+  /** Waits for the relaunch that `trigger` causes. */
+  relaunchedBy(trigger: Trigger) {
+    return this.launch(() =>
+      Promise.all([this.page.waitForEvent('load'), fire(trigger)])
+    );
+  }
+
   /** Waits for the app, and fails at once on an error that stops it. */
   private async launch(navigate: () => Promise<unknown>) {
     let onError!: (error: Error) => void;
