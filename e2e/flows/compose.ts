@@ -54,7 +54,7 @@ export async function fillCapsule(phone: Phone, capsule: Capsule) {
   const { title, letter, category, preset, unlockIn, files, camera } = capsule;
   const field = (name: string) => phone.page.getByRole('textbox', { name });
   const attach = async (count: number, steps: () => Promise<unknown>) => {
-    const attached = button(phone, /^Remove /);
+    const attached = button(phone, /^Remove: /);
     const before = await attached.count();
     await steps();
     await expect(attached).toHaveCount(before + count);

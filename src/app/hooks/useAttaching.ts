@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import {
   attachAll,
   dropPlainFiles,
+  giveUp,
   type Leftovers,
+  mediaOf,
   type Unattached
 } from '../lib/drafts/attaching';
 import type { MediaAccess, PlainMedia } from '../lib/services/media';
@@ -33,7 +35,7 @@ export function useAttaching(): Attaching {
   const [refused, setRefused] = useState<Unattached[]>([]);
 
   /** All that ever waited here. Null once the screen has closed. */
-  const held = useRef<Unattached[]>(null);
+  const held = useRef<PlainMedia[]>(null);
   useEffect(() => {
     const items = (held.current = []);
     return () => {
@@ -51,8 +53,8 @@ export function useAttaching(): Attaching {
     const left = await runJob(t('create.attach.encrypting'), job =>
       attachAll(journal, draftId, batch, { ...job, precious })
     );
-    if (held.current) held.current.push(...left.waiting);
-    else await dropPlainFiles(journal, left.waiting);
+    if (held.current) held.current.push(...mediaOf(left.waiting));
+    else await giveUp(journal, left);
     setRefused(left.refused);
     setWaiting(earlier => [
       ...earlier.filter(({ media }) => !batch.includes(media)),
@@ -74,15 +76,10 @@ export function useAttaching(): Attaching {
         setSource(null);
       }
     },
-    retry: draftId =>
-      encrypt(
-        draftId,
-        waiting.map(({ media }) => media),
-        true
-      ),
+    retry: draftId => encrypt(draftId, mediaOf(waiting), true),
     drop(item) {
       setWaiting(earlier => earlier.filter(other => other !== item));
-      return dropPlainFiles(journal, [item]);
+      return dropPlainFiles(journal, [item.media]);
     }
   };
 }

@@ -1,4 +1,10 @@
-import type { ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import {
+  type ComponentRef,
+  type ReactElement,
+  useCallback,
+  useRef
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
@@ -18,9 +24,14 @@ import { type TemplateId, TEMPLATES } from '../lib/capsules/templates';
 export default function CreateScreen(): ReactElement {
   const { t } = useTranslation();
   const startCapsule = useStartCapsule();
+  const body = useRef<ComponentRef<typeof ScrollBody>>(null);
+  // Coming back from the form, the draft is at the top.
+  useFocusEffect(
+    useCallback(() => body.current?.scrollTo({ y: 0, animated: false }), [])
+  );
   return (
     <Screen title={t('create.title')}>
-      <ScrollBody>
+      <ScrollBody ref={body}>
         <DraftCard />
         <Touchable
           aria-label={`${t('create.blank.name')}. ${t('create.blank.hint')}`}

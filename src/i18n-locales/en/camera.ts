@@ -14,7 +14,6 @@ export default {
     title: 'Voice note',
     level: 'Sound level',
     limit: 'Recording. It stops by itself at {{time}}.',
-    starting: 'Starting the microphone…',
     failed: 'Nothing was recorded. Another app may be using the microphone.'
   },
   denied: {

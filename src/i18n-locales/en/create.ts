@@ -82,11 +82,10 @@ export default {
     label: 'Attachments',
     sources: { photos: 'Library', camera: 'Camera', microphone: 'Voice' },
     encrypting: 'Encrypting',
-    kinds: { photo: 'Photo', video: 'Video', audio: 'Voice note' },
-    remove: 'Remove {{name}}',
+    remove: 'Remove: {{name}}',
     removeTitle: 'Remove attachment',
     removeMessage:
-      '{{name}} will be erased from this draft. If you made it in Amberpost, there is no other copy.',
+      '“{{name}}” will be erased from this draft. If you made it in Amberpost, there is no other copy.',
     removeConfirm: 'Remove',
     refused_one: 'One file was not added. {{reason}}',
     refused_other: '{{count}} files were not added. {{reason}}',

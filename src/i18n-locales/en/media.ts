@@ -1,4 +1,5 @@
 export default {
+  photo: 'Photo',
   audio: 'Voice note',
   video: 'Video',
   numbered: '{{name}} {{number}}',

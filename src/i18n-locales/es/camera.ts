@@ -16,7 +16,6 @@ export default {
     title: 'Nota de voz',
     level: 'Nivel de sonido',
     limit: 'Grabando. Se detiene sola al llegar a {{time}}.',
-    starting: 'Iniciando el micrófono…',
     failed: 'No se grabó nada. Puede que otra app esté usando el micrófono.'
   },
   denied: {

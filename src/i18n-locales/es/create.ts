@@ -84,8 +84,7 @@ export default {
     label: 'Adjuntos',
     sources: { photos: 'Galería', camera: 'Cámara', microphone: 'Voz' },
     encrypting: 'Cifrando',
-    kinds: { photo: 'Foto', video: 'Vídeo', audio: 'Nota de voz' },
-    remove: 'Quitar {{name}}',
+    remove: 'Quitar: {{name}}',
     removeTitle: 'Quitar adjunto',
     removeMessage:
       '«{{name}}» se eliminará de este borrador. Si lo creaste en Amberpost, no hay otra copia.',

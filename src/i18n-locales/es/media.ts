@@ -1,6 +1,7 @@
 import type en from '../en/media';
 
 export default {
+  photo: 'Foto',
   audio: 'Nota de voz',
   video: 'Vídeo',
   numbered: '{{name}} {{number}}',

@@ -8,15 +8,17 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Chip, ChipGroup, FullScreen, IconButton, Text } from '~/common/ui';
+import { FullScreen, IconButton, Text } from '~/common/ui';
 import { useAttempt } from '../../hooks/useAttempt';
 import type { StageProps } from '../../hooks/useCaptureStage';
+import { useLock } from '../../hooks/useLock';
 import { useMediaAccess } from '../../hooks/useMediaAccess';
 import { usePresence } from '../../hooks/usePresence';
 import { useNativeViews, useServices } from '../../hooks/useServices';
 import { MAX_VIDEO_BYTES } from '../../lib/media/intake';
 import type { CameraHandle, CameraProps } from '../../nativeViews';
 import CameraFailed from './CameraFailed';
+import ModeSwitch from './ModeSwitch';
 import Shutter from './Shutter';
 import VideoTimer from './VideoTimer';
 import Viewfinder from './Viewfinder';
@@ -28,8 +30,6 @@ export interface CameraOptions {
   /** Drawn over the viewfinder, mirrored with it, and never into the picture. */
   overlay?: ReactNode;
 }
-
-const MODES = ['photo', 'video'] as const;
 
 export default function CameraStage({
   ref,
@@ -43,7 +43,8 @@ export default function CameraStage({
   const { system } = useServices();
   const attempt = useAttempt();
   const microphone = useMediaAccess('microphone');
-  const away = usePresence() === 'background';
+  const { locked } = useLock();
+  const away = usePresence() === 'background' || locked;
   const camera = useRef<CameraHandle>(null);
   const [setup, setSetup] = useState<
     Pick<CameraProps, 'facing' | 'mode' | 'muted'>
@@ -86,7 +87,10 @@ export default function CameraStage({
   };
 
   useImperativeHandle(ref, () => ({ leave }));
-  useEffect(() => system.keepAwake(), [system]);
+  useEffect(
+    () => (recording ? system.keepAwake() : undefined),
+    [recording, system]
+  );
   useEffect(() => {
     if (away && recording) camera.current?.stopVideo();
   }, [away, recording]);
@@ -131,16 +135,7 @@ export default function CameraStage({
         {!photoOnly && (
           <View className="min-h-11 justify-center">
             {!capturing && (
-              <ChipGroup label={t('camera.mode')}>
-                {MODES.map(mode => (
-                  <Chip
-                    key={mode}
-                    label={t(`camera.modes.${mode}`)}
-                    selected={mode === setup.mode}
-                    onPress={() => handleMode(mode)}
-                  />
-                ))}
-              </ChipGroup>
+              <ModeSwitch value={setup.mode} onChange={handleMode} />
             )}
           </View>
         )}

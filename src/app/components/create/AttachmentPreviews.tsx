@@ -4,9 +4,8 @@ import { View } from 'react-native';
 import { Icon, IconButton, Touchable } from '~/common/ui';
 import { usePhotoViewer } from '../../hooks/usePhotoViewer';
 import type { Attachment } from '../../lib/capsules/attachments';
+import Players from '../media/Players';
 import SealedPhoto from '../media/SealedPhoto';
-import VideoCard from '../media/VideoCard';
-import VoiceNote from '../media/VoiceNote';
 
 interface Props {
   attachments: Attachment[];
@@ -16,14 +15,13 @@ interface Props {
 function AttachmentPreviews({ attachments, onRemove }: Props): ReactElement {
   const { t } = useTranslation();
   const showPhotos = usePhotoViewer();
-  const ofKind = (wanted: Attachment['kind']): Attachment[] =>
-    attachments.filter(({ kind }) => kind === wanted);
-  const nameOf = ({ kind }: Attachment, index: number): string =>
-    `${t(`create.attach.kinds.${kind}`)} ${index + 1}`;
-  const photos = ofKind('photo');
+  const photos = attachments.filter(({ kind }) => kind === 'photo');
 
   const renderPhoto = (photo: Attachment, index: number): ReactElement => {
-    const name = nameOf(photo, index);
+    const name = t('media.numbered', {
+      name: t('media.photo'),
+      number: index + 1
+    });
     return (
       <View key={photo.id} className="aspect-square w-1/3 p-1">
         <Touchable
@@ -45,27 +43,13 @@ function AttachmentPreviews({ attachments, onRemove }: Props): ReactElement {
       </View>
     );
   };
-  const renderPlayer = (
-    attachment: Attachment,
-    index: number
-  ): ReactElement => {
-    const Player = attachment.kind === 'video' ? VideoCard : VoiceNote;
-    const name = nameOf(attachment, index);
-    return (
-      <Player
-        key={attachment.id}
-        attachment={attachment}
-        name={name}
-        action={
-          <IconButton
-            icon="trash-can-outline"
-            label={t('create.attach.remove', { name })}
-            onPress={() => onRemove(attachment.id, name)}
-          />
-        }
-      />
-    );
-  };
+  const renderRemove = ({ id }: Attachment, name: string): ReactElement => (
+    <IconButton
+      icon="trash-can-outline"
+      label={t('create.attach.remove', { name })}
+      onPress={() => onRemove(id, name)}
+    />
+  );
 
   return (
     <>
@@ -74,8 +58,14 @@ function AttachmentPreviews({ attachments, onRemove }: Props): ReactElement {
           {photos.map(renderPhoto)}
         </View>
       )}
-      {ofKind('video').map(renderPlayer)}
-      {ofKind('audio').map(renderPlayer)}
+      {(['video', 'audio'] as const).map(kind => (
+        <Players
+          key={kind}
+          kind={kind}
+          attachments={attachments}
+          renderAction={renderRemove}
+        />
+      ))}
     </>
   );
 }

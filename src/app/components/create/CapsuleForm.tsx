@@ -101,7 +101,7 @@ export default function CapsuleForm({
         </>
       }
     >
-      <LeaveGuard autosave={autosave} waiting={attaching.waiting.length} />
+      <LeaveGuard autosave={autosave} attaching={attaching} />
       <SaveFailure autosave={autosave} />
       <ScrollBody ref={setBody}>
         <View ref={section('column')} className="gap-4">

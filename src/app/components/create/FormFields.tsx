@@ -2,7 +2,7 @@
 import type { ReactElement } from 'react';
 import { type Control, useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipGroup, Field, Text, TextField } from '~/common/ui';
+import { ChoiceField, Text, TextField } from '~/common/ui';
 import { useFieldError } from '../../hooks/useFieldError';
 import { useFormat } from '../../hooks/useFormat';
 import { CATEGORIES } from '../../lib/capsules/categories';
@@ -57,7 +57,7 @@ export function LetterField({ control }: Props): ReactElement {
       placeholder={t('create.form.letterHint')}
       right={<LengthCounter text={value} max={MAX_BODY_LENGTH} />}
       error={useFieldError()(fieldState.error)}
-      className="min-h-44 font-serif"
+      className="min-h-44 font-serif !text-lg"
       value={value}
       onChangeText={onChange}
     />
@@ -68,19 +68,16 @@ export function CategoryField({ control }: Props): ReactElement {
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'category' });
   return (
-    <Field label={t('create.form.category')}>
-      <ChipGroup label={t('create.form.category')}>
-        {CATEGORIES.map(category => (
-          <Chip
-            key={category}
-            {...CATEGORY_LOOKS[category]}
-            label={t(`capsule.categories.${category}`)}
-            selected={category === field.value}
-            onPress={() => field.onChange(category)}
-          />
-        ))}
-      </ChipGroup>
-    </Field>
+    <ChoiceField
+      label={t('create.form.category')}
+      options={CATEGORIES}
+      describe={category => ({
+        ...CATEGORY_LOOKS[category],
+        label: t(`capsule.categories.${category}`)
+      })}
+      value={field.value}
+      onChange={field.onChange}
+    />
   );
 }
 

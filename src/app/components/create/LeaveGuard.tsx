@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '~/common/ui';
+import type { Attaching } from '../../hooks/useAttaching';
 import type { Autosave } from '../../lib/drafts/autosave';
 
 /**
@@ -10,21 +11,23 @@ import type { Autosave } from '../../lib/drafts/autosave';
  */
 export default function LeaveGuard({
   autosave,
-  waiting
+  attaching: { source, waiting }
 }: {
   autosave: Autosave;
-  /** How many attachments are not encrypted into the draft. */
-  waiting: number;
+  attaching: Attaching;
 }): null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const state = useSyncExternalStore(autosave.subscribe, autosave.state);
+  // A tapped alert must not close the form beneath the camera or the recorder.
+  const capturing = source === 'camera' || source === 'microphone';
 
   const mayLeave = async (): Promise<boolean> => {
     const losses = [
       !(await autosave.flush()) && t('create.leave.words'),
-      waiting > 0 && t('create.leave.attachments', { count: waiting })
+      waiting.length > 0 &&
+        t('create.leave.attachments', { count: waiting.length })
     ].filter(Boolean);
     return (
       losses.length === 0 ||
@@ -39,9 +42,11 @@ export default function LeaveGuard({
     );
   };
   usePreventRemove(
-    waiting > 0 || (state !== 'untouched' && state !== 'saved'),
+    capturing ||
+      waiting.length > 0 ||
+      (state !== 'untouched' && state !== 'saved'),
     async ({ data }) => {
-      if (await mayLeave()) navigation.dispatch(data.action);
+      if (!capturing && (await mayLeave())) navigation.dispatch(data.action);
     }
   );
   return null;

@@ -3,24 +3,40 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, {
   Easing,
+  interpolate,
   useAnimatedStyle,
+  useDerivedValue,
   useReducedMotion,
   useSharedValue,
   withTiming
 } from 'react-native-reanimated';
-import { Text } from '~/common/ui';
+import { HUES, Text } from '~/common/ui';
 import { useFormat } from '../../hooks/useFormat';
 import type { CapsuleFields } from '../../lib/capsules/rules';
 import { CATEGORY_LOOKS } from '../categoryLooks';
-import ClosingEnvelope from './ClosingEnvelope';
-import { BEATS, END_MS, through } from './sealingBeats';
+import Envelope, { during, STAGES } from '../Envelope';
+import WaxSeal from '../WaxSeal';
 
+// In milliseconds. The scene slides in before the envelope starts to close.
+const CLOSE = [280, 1000] as const;
+const STAMP = [940, 1200] as const;
+const SETTLE = [1200, 1600] as const;
+const END = 2100;
 /** How long the sealed envelope is shown where motion is reduced. */
-const STILL_MS = 600;
+const STILL_END = 600;
+
+const WAX_SIZE = 84;
+const RIPPLE = {
+  position: 'absolute',
+  width: WAX_SIZE,
+  height: WAX_SIZE,
+  borderRadius: WAX_SIZE / 2,
+  backgroundColor: HUES.amber.bright
+} as const;
 
 /** The letter goes into its envelope, and the wax comes down on it. */
 export default function SealingScene({
-  capsule,
+  capsule: { category, unlockAt },
   onStamp,
   onEnd
 }: {
@@ -31,21 +47,42 @@ export default function SealingScene({
   const { t } = useTranslation();
   const format = useFormat();
   const still = useReducedMotion();
-  const time = useSharedValue(still ? END_MS : 0);
+  const time = useSharedValue(still ? END : 0);
 
   useEffect(() => {
-    time.set(withTiming(END_MS, { duration: END_MS, easing: Easing.linear }));
+    time.set(withTiming(END, { duration: END, easing: Easing.linear }));
     const timers = [
-      setTimeout(onStamp, still ? 0 : BEATS.wax.to),
-      setTimeout(onEnd, still ? STILL_MS : END_MS)
+      setTimeout(onStamp, still ? 0 : STAMP[1]),
+      setTimeout(onEnd, still ? STILL_END : END)
     ];
-    return () => timers.forEach(clearTimeout);
+    return () => timers.forEach(timer => clearTimeout(timer));
   }, [onEnd, onStamp, still, time]);
 
-  const words = useAnimatedStyle(() => {
-    const share = through(time.get(), BEATS.settle);
-    return { opacity: share, transform: [{ translateY: 8 * (1 - share) }] };
+  const opening = useDerivedValue(() =>
+    interpolate(time.get(), CLOSE, [1, STAGES.lift[0]], 'clamp')
+  );
+  const falling = useAnimatedStyle(() => {
+    const share = during(time.get(), STAMP);
+    const height = 1 - share * share;
+    return {
+      opacity: share,
+      transform: [{ scale: 1 + 1.6 * height }, { rotate: `${-24 * height}deg` }]
+    };
   });
+  const spreading = useAnimatedStyle(() => {
+    const share = during(time.get(), SETTLE);
+    return {
+      opacity: share > 0 ? 0.6 * (1 - share) : 0,
+      transform: [{ scale: 0.9 + 1.4 * share }]
+    };
+  });
+  const giving = useAnimatedStyle(() => {
+    const dip = Math.sin(Math.PI * Math.sqrt(during(time.get(), SETTLE)));
+    return { transform: [{ scale: 1 - 0.04 * dip }] };
+  });
+  const appearing = useAnimatedStyle(() => ({
+    opacity: during(time.get(), SETTLE)
+  }));
 
   return (
     <View
@@ -54,15 +91,24 @@ export default function SealingScene({
       aria-label={t('create.sealed.title')}
       className="flex-1 items-center justify-center gap-8 bg-paper px-6 pt-24"
     >
-      <ClosingEnvelope hue={CATEGORY_LOOKS[capsule.category].hue} time={time} />
-      <Animated.View style={words}>
+      <Animated.View style={giving}>
+        <Envelope
+          hue={CATEGORY_LOOKS[category].hue}
+          width={264}
+          opening={opening}
+        >
+          <Animated.View style={[RIPPLE, spreading]} />
+          <Animated.View style={falling}>
+            <WaxSeal size={WAX_SIZE} />
+          </Animated.View>
+        </Envelope>
+      </Animated.View>
+      <Animated.View style={appearing}>
         <Text variant="title" level={1} className="text-center uppercase">
           {t('create.sealed.title')}
         </Text>
         <Text tone="muted" className="text-center">
-          {t('create.sealed.until', {
-            date: format.longDate(capsule.unlockAt)
-          })}
+          {t('create.sealed.until', { date: format.longDate(unlockAt) })}
         </Text>
       </Animated.View>
     </View>

@@ -15,7 +15,7 @@ export default function WaitingCard({
   onRemove: (name: string) => unknown;
 }): ReactElement {
   const { t } = useTranslation();
-  const name = t(`create.attach.kinds.${media.kind}`);
+  const name = t(`media.${media.kind}`);
   return (
     <Card className="border border-danger">
       <View className="flex-row items-center">

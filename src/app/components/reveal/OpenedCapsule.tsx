@@ -12,9 +12,9 @@ import type { Revealed } from '../../lib/capsules/reveal';
 import CapsuleCover from '../CapsuleCover';
 import { CATEGORY_LOOKS } from '../categoryLooks';
 import ExportOrDelete from '../ExportOrDelete';
+import Players from '../media/Players';
 import Letter from './Letter';
 import PhotoGrid from './PhotoGrid';
-import Players from './Players';
 import Unsealing from './Unsealing';
 
 function Postmark({ createdAt, openedAt }: Capsule): ReactElement {

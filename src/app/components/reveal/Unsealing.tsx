@@ -10,7 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import type { Look } from '~/common/ui';
 import { useServices } from '../../hooks/useServices';
-import Envelope, { STAGES } from './Envelope';
+import Envelope, { STAGES } from '../Envelope';
 
 const OPEN_MS = 1400;
 const FADE_MS = 350;

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 import { Button, Icon, ScrollBody, Text } from '~/common/ui';
 import { CAPSULES, CREATE, HOME } from '../../screens';
-import Envelope from '../reveal/Envelope';
+import Envelope from '../Envelope';
 
 /** The first thing that a new owner sees, and what follows the last opening. */
 export default function EmptyTimeline({

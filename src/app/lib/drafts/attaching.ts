@@ -21,11 +21,14 @@ export interface Leftovers {
 const NOTHING_THERE: FailureCode[] = ['fileEmpty', 'fileVanished'];
 const UNWANTED: FailureCode[] = ['cancelled', 'notAPicture', 'videoTooLarge'];
 
+export const mediaOf = (items: Unattached[]): PlainMedia[] =>
+  items.map(({ media }) => media);
+
 export async function dropPlainFiles(
   { services }: Journal,
-  items: Pick<Unattached, 'media'>[]
+  batch: PlainMedia[]
 ): Promise<void> {
-  for (const { media } of items) await removeQuietly(services.files, media.uri);
+  for (const { uri } of batch) await removeQuietly(services.files, uri);
 }
 
 /**
@@ -73,27 +76,30 @@ export async function attachAll(
   return leftovers;
 }
 
+/** Ends what failed when no form is open to hold it: throws the first reason. */
+export async function giveUp(
+  journal: Journal,
+  { waiting, refused }: Leftovers
+): Promise<void> {
+  await dropPlainFiles(journal, mediaOf(waiting));
+  const [first] = [...waiting, ...refused];
+  if (first) throw new Failure(first.failure);
+}
+
 /**
  * Puts what was picked while Android had destroyed the app into the draft, and
- * says whether there is one. No form is open to hold a file that fails, and the
- * library still has it, so its copy goes and the failure is thrown.
+ * says whether there is one. The library still has whatever does not land.
  */
 export async function attachInterruptedPick(
   journal: Journal,
   picked: PlainMedia[],
   job?: Job
 ): Promise<boolean> {
-  try {
-    const draft = await loadDraft(journal);
-    if (!draft) return false;
-    const left = await attachAll(journal, draft.id, picked, job);
-    const [missed] = [...left.waiting, ...left.refused];
-    if (missed) throw new Failure(missed.failure);
-    return true;
-  } finally {
-    await dropPlainFiles(
-      journal,
-      picked.map(media => ({ media }))
-    );
+  const draft = await loadDraft(journal);
+  if (draft) {
+    await giveUp(journal, await attachAll(journal, draft.id, picked, job));
+  } else {
+    await dropPlainFiles(journal, picked);
   }
+  return draft !== null;
 }

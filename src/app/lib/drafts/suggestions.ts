@@ -1,8 +1,15 @@
-import { addDays, startOfMinute } from 'date-fns';
+import { add, startOfMinute } from 'date-fns';
+import { daysInYear, monthsInYear } from 'date-fns/constants';
 import { type CapsuleFields, presetAfter } from '../capsules/rules';
 import { isTemplateId, TEMPLATES } from '../capsules/templates';
 import type { Journal } from '../journal/journal';
 import { startDraft } from './draft';
+
+/** A long wait is whole months, so a birthday letter opens on a birthday. */
+function afterWait(from: number, days: number): number {
+  const months = Math.round((days / daysInYear) * monthsInYear);
+  return add(from, months > 0 ? { months } : { days }).getTime();
+}
 
 /** What a new form holds: a ritual's category and wait, or else a year's. */
 export function defaultFields(
@@ -16,7 +23,7 @@ export function defaultFields(
     title: '',
     category: template?.defaultCategory ?? 'personal',
     unlockAt: template
-      ? addDays(from, template.defaultOffsetDays).getTime()
+      ? afterWait(from, template.defaultOffsetDays)
       : presetAfter(from, 'year'),
     body: ''
   };

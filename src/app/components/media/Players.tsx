@@ -1,19 +1,22 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Attachment } from '../../lib/capsules/attachments';
-import ShareOriginal from '../media/ShareOriginal';
-import VideoCard from '../media/VideoCard';
-import VoiceNote from '../media/VoiceNote';
+import ShareOriginal from './ShareOriginal';
+import VideoCard from './VideoCard';
+import VoiceNote from './VoiceNote';
 
 const PLAYERS = { video: VideoCard, audio: VoiceNote };
 
 /** A player for each attachment of one kind, numbered when there are several. */
 export default function Players({
   kind,
-  attachments
+  attachments,
+  renderAction
 }: {
   kind: keyof typeof PLAYERS;
   attachments: Attachment[];
+  /** Takes the place of Share. */
+  renderAction?: (attachment: Attachment, name: string) => ReactElement;
 }): ReactElement[] {
   const { t } = useTranslation();
   const Player = PLAYERS[kind];
@@ -31,10 +34,12 @@ export default function Players({
           attachment={attachment}
           name={name}
           action={
-            <ShareOriginal
-              sealed={attachment}
-              label={t('media.share', { name })}
-            />
+            renderAction?.(attachment, name) ?? (
+              <ShareOriginal
+                sealed={attachment}
+                label={t('media.share', { name })}
+              />
+            )
           }
         />
       );

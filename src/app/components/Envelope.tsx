@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   clamp,
@@ -8,7 +8,7 @@ import Animated, {
 import Svg, { Path } from 'react-native-svg';
 import { PALETTES } from '~/common/palette';
 import { HUES, type Look } from '~/common/ui';
-import WaxSeal from '../WaxSeal';
+import WaxSeal from './WaxSeal';
 
 /** When each part moves, as shares of the whole opening. */
 export const STAGES = {
@@ -29,7 +29,8 @@ const OPEN_FLAP = 'M3 80L55 42Q60 38.5 65 42L117 80Z';
 const PAPER = 'M13 4H107Q110 4 110 7V76H10V7Q10 4 13 4Z';
 const WRITING = 'M22 17H52M22 27H98M22 36H98M22 45H98M22 54H78';
 
-function during(
+/** How far a stage has come, from 0 to 1, easing in and out. */
+export function during(
   opening: number,
   [from, to]: readonly [number, number]
 ): number {
@@ -92,10 +93,13 @@ function SealHalf({
 export default function Envelope({
   hue,
   width,
-  opening
+  opening,
+  children
 }: Pick<Look, 'hue'> & {
   width: number;
   opening: DerivedValue<number>;
+  /** Takes the place of the seal that breaks. */
+  children?: ReactNode;
 }): ReactElement {
   const height = (width * 2) / 3;
   const sealSize = 2 * Math.round(width * 0.16);
@@ -146,8 +150,12 @@ export default function Envelope({
       <Animated.View
         style={[layer, styles.seal, { top: height * 0.06 }, swelling]}
       >
-        <SealHalf side={-1} size={sealSize} opening={opening} />
-        <SealHalf side={1} size={sealSize} opening={opening} />
+        {children ?? (
+          <>
+            <SealHalf side={-1} size={sealSize} opening={opening} />
+            <SealHalf side={1} size={sealSize} opening={opening} />
+          </>
+        )}
       </Animated.View>
     </View>
   );
