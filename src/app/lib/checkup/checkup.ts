@@ -1,5 +1,4 @@
 // Check my capsules: decrypts everything into nowhere, and changes nothing.
-import { eq } from 'drizzle-orm';
 import type { TextField } from '../archive/frames';
 import {
   type Damage,
@@ -7,24 +6,14 @@ import {
   type DamagedPart,
   nameDamage
 } from '../backup/damage';
-import {
-  forEachRow,
-  type StoredMedia,
-  takeInventory
-} from '../backup/inventory';
-import { LOST_PHOTO_BYTES } from '../backup/lost';
+import { forEachRow, takeInventory } from '../backup/inventory';
 import { type Draft, loadDraft } from '../drafts/draft';
 import { unlessDamaged } from '../failure';
 import { type Job, mapPaced, pace, type Step } from '../job';
 import { countRecords, type RecordCounts } from '../journal/contents';
 import type { Journal } from '../journal/journal';
 import { type Place, unsealField } from '../storage/fields';
-import {
-  capsules,
-  predictions,
-  projectPhotos,
-  projects
-} from '../storage/schema';
+import { capsules, predictions, projects } from '../storage/schema';
 import { isFileSound } from '../storage/sealedFiles';
 
 export interface Checkup {
@@ -83,20 +72,6 @@ async function checkDraft(
   return parts;
 }
 
-/** What a backup holds, and the lost photos that it has stopped asking about. */
-async function listMedia(journal: Journal): Promise<StoredMedia[]> {
-  const { media } = await takeInventory(journal, null, new Set());
-  const lost = await journal.read(db =>
-    db
-      .select()
-      .from(projectPhotos)
-      .where(eq(projectPhotos.bytes, LOST_PHOTO_BYTES))
-  );
-  return media.concat(
-    lost.map(row => ({ ...row, frame: 'projectPhoto', table: 'projectPhotos' }))
-  );
-}
-
 /** Writes wait meanwhile, so a file that is being deleted is never damage. */
 export const checkEverything = (
   journal: Journal,
@@ -104,7 +79,7 @@ export const checkEverything = (
 ): Promise<Checkup> =>
   journal.exclusively(async () => {
     const records = await journal.read(countRecords);
-    const media = await listMedia(journal);
+    const { media } = await takeInventory(journal, null, new Set());
     const draft = await loadDraft(journal);
     const files = [...media, ...(draft?.attachments ?? [])];
     const total = files.reduce(
