@@ -25,11 +25,11 @@ export const utf8 = (text: string): Uint8Array => encoder.encode(text);
 export const startsWith = (bytes: Uint8Array, prefix: Uint8Array): boolean =>
   prefix.every((byte, index) => bytes[index] === byte);
 
-export function concat(parts: Uint8Array[]): Uint8Array {
+/** `reusable` takes the result when it has just that size. */
+export function concat(parts: Uint8Array[], reusable = NO_BYTES): Uint8Array {
   if (parts.length < 2) return parts[0] ?? NO_BYTES;
-  const whole = new Uint8Array(
-    parts.reduce((sum, part) => sum + part.length, 0)
-  );
+  const length = parts.reduce((sum, part) => sum + part.length, 0);
+  const whole = reusable.length === length ? reusable : new Uint8Array(length);
   let offset = 0;
   for (const part of parts) {
     whole.set(part, offset);

@@ -49,11 +49,15 @@ export async function seal<T>(
   let index = 0;
   let held: Uint8Array[] = [];
   let room = CHUNK_BYTES;
+  // In a backup nearly every chunk comes in parts: join them in one buffer.
+  let joined = NO_BYTES;
 
   const flush = async (last: boolean): Promise<void> => {
+    const chunk = concat(held, joined);
+    if (held.length > 1) joined = chunk;
     const { ciphertext, tag } = await envelope.ciphers.encrypt(
       chunkParams(envelope, iv, index++, last),
-      concat(held)
+      chunk
     );
     held = [];
     room = CHUNK_BYTES;
