@@ -67,7 +67,7 @@ export function projectView(
   const heading = projectHeading(frame);
   const cards = files.map(file => {
     const { role, addedAt } = file.frame as FrameOf<'projectPhoto'>;
-    const name = t(`opener.roles.${role}`);
+    const name = t(`traveler.roles.${role}`);
     return mediaCard(
       file,
       { title: heading.title, name, detail: format.date(addedAt) },
@@ -75,7 +75,7 @@ export function projectView(
     );
   });
   const lost = frame.lost?.includes('before')
-    ? problem(`${t('opener.roles.before')}: ${t('opener.lost')}`)
+    ? problem(`${t('traveler.roles.before')}: ${t('opener.lost')}`)
     : null;
   return detailView(heading, lost, cards);
 }

@@ -1,6 +1,9 @@
 import { CATEGORY_LOOKS } from '~/app/components/categoryLooks';
+import { PREDICTION_LOOKS } from '~/app/components/predictions/predictionLooks';
+import { PROJECT_LOOKS } from '~/app/components/traveler/projectLooks';
 import { type FrameOf, textOf } from '~/app/lib/archive/frames';
 import { capsuleState } from '~/app/lib/capsules/rules';
+import { predictionState } from '~/app/lib/predictions/rules';
 import { dayStart } from '~/app/lib/time/days';
 import type { Hue } from '~/common/palette';
 import { button, el, waxSeal } from './dom';
@@ -38,10 +41,10 @@ export const capsuleHeading = (
 });
 
 export const projectHeading = (frame: FrameOf<'project'>): Heading => ({
-  hue: 'teal',
+  hue: PROJECT_LOOKS[frame.type].hue,
   title: titleOf(frame),
   detail: [
-    t(`opener.types.${frame.type}`),
+    t(`traveler.types.${frame.type}`),
     t('opener.target', { date: format.date(dayStart(frame.targetDate)) })
   ].join(' · ')
 });
@@ -98,25 +101,29 @@ export function projectRow(
 /** A locked statement never reaches the page. */
 export function predictionRow(frame: FrameOf<'prediction'>): HTMLElement {
   const { category, confidence, createdAt, outcome, revealAt } = frame;
-  const locked = outcome === null && Date.now() < revealAt;
+  const locked = predictionState(frame, Date.now()) === 'locked';
   const heading: Heading = {
-    hue: locked ? 'slate' : 'violet',
+    hue: PREDICTION_LOOKS[category].hue,
     title: locked
       ? t('opener.lockedPrediction')
       : (textOf(frame, 'statement') ?? t('opener.lost')),
     detail: [
-      t(`opener.categories.${category}`),
+      t(`predictions.categories.${category}`),
       dateLine(createdAt, locked && revealAt),
       ...(locked || confidence === null
         ? []
-        : [t('opener.confidence', { percent: confidence })])
+        : [t('predictions.accuracy.level', { percent: confidence })])
     ].join(' · ')
   };
   const parts = locked
     ? rowParts(heading, t('capsule.states.locked'))
     : rowParts(
         heading,
-        t(outcome ? `opener.outcomes.${outcome}` : 'opener.toJudge'),
+        t(
+          outcome
+            ? `predictions.outcomes.${outcome}`
+            : 'predictions.tabs.toJudge'
+        ),
         outcome ?? 'ready'
       );
   return el('div', { class: 'card row' }, ...parts);

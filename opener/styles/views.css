@@ -127,18 +127,19 @@ button.row:hover {
 }
 
 .gallery {
-  display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(min(240px, 100%), 1fr));
+  display: flex;
+  flex-wrap: wrap;
   gap: 16px;
 }
 
 figure {
   display: flex;
+  flex: 1 1 240px;
   flex-direction: column;
   gap: 12px;
 
   &:not(.photo) {
-    grid-column: 1 / -1;
+    flex-basis: 100%;
   }
 
   &:not(.audio) .stage {

@@ -35,7 +35,6 @@ export default {
   saveLetter: 'Save letter',
   lost: 'This part was already damaged when the file was made.',
   media: { photo: 'Photo', video: 'Video', audio: 'Voice note' },
-  roles: { before: 'Before', after: 'After' },
   load: 'Load',
   damagedMedia: 'This file is damaged and cannot be opened.',
   unsupported:
@@ -43,26 +42,5 @@ export default {
   target: 'Target date: {{date}}',
   inProgress: 'In progress',
   complete: 'Complete',
-  lockedPrediction: 'Sealed prediction',
-  toJudge: 'To judge',
-  confidence: '{{percent}}% sure',
-  outcomes: { cameTrue: 'Came True', didntHappen: "Didn't Happen" },
-  types: {
-    fitness: 'Fitness',
-    homeRenovation: 'Home Renovation',
-    plantGrowth: 'Plant Growth',
-    babyGrowth: 'Baby Growth',
-    petGrowth: 'Pet Growth',
-    hair: 'Hair',
-    other: 'Other'
-  },
-  categories: {
-    personal: 'Personal',
-    career: 'Career',
-    world: 'World',
-    money: 'Money',
-    health: 'Health',
-    tech: 'Tech',
-    other: 'Other'
-  }
+  lockedPrediction: 'Sealed prediction'
 };

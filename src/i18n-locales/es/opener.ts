@@ -37,7 +37,6 @@ export default {
   saveLetter: 'Guardar carta',
   lost: 'Esta parte ya estaba dañada cuando se creó el archivo.',
   media: { photo: 'Foto', video: 'Vídeo', audio: 'Nota de voz' },
-  roles: { before: 'Antes', after: 'Después' },
   load: 'Cargar',
   damagedMedia: 'Este archivo está dañado y no se puede abrir.',
   unsupported:
@@ -45,26 +44,5 @@ export default {
   target: 'Fecha objetivo: {{date}}',
   inProgress: 'En curso',
   complete: 'Completado',
-  lockedPrediction: 'Predicción sellada',
-  toJudge: 'Por valorar',
-  confidence: '{{percent}} % de certeza',
-  outcomes: { cameTrue: 'Se cumplió', didntHappen: 'No se cumplió' },
-  types: {
-    fitness: 'Forma física',
-    homeRenovation: 'Reforma',
-    plantGrowth: 'Plantas',
-    babyGrowth: 'Bebé',
-    petGrowth: 'Mascota',
-    hair: 'Pelo',
-    other: 'Otro'
-  },
-  categories: {
-    personal: 'Personal',
-    career: 'Carrera',
-    world: 'Mundo',
-    money: 'Dinero',
-    health: 'Salud',
-    tech: 'Tecnología',
-    other: 'Otros'
-  }
+  lockedPrediction: 'Predicción sellada'
 } satisfies typeof en;
