@@ -76,6 +76,7 @@ export default {
     './plugins/withoutPush',
     './plugins/withoutUnusedPermissions',
     './plugins/withOfflineRelease',
+    ['./plugins/withAccent', AMBER],
     ['expo-audio', { enableBackgroundPlayback: false }],
     ['expo-camera', { barcodeScannerEnabled: false }],
     [
@@ -97,18 +98,6 @@ export default {
         dark: {
           image: './assets/icons/splash.png',
           backgroundColor: PAGE.dark
-        }
-      }
-    ],
-    [
-      '@react-native-community/datetimepicker',
-      {
-        android: {
-          datePicker: { colorAccent: AMBER },
-          timePicker: {
-            numbersSelectorColor: AMBER,
-            headerBackground: { light: AMBER.light, dark: AMBER.light }
-          }
         }
       }
     ],
