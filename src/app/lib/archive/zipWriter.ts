@@ -1,3 +1,4 @@
+import JSZip from 'jszip';
 import { type ByteSink, concat, utf8 } from '../bytes/streams';
 import type { Step } from '../job';
 import { PAYLOAD_NAME } from './header';
@@ -19,7 +20,6 @@ export async function writeZip(
   step: Step,
   produce: (payload: ByteSink) => Promise<void>
 ): Promise<void> {
-  const { default: JSZip } = await import('jszip');
   const zipped: Uint8Array[] = [];
   const flush = (): Promise<void> => output.write(concat(zipped.splice(0)));
 
