@@ -87,7 +87,7 @@ test.describe('in a wide window', () => {
     await button(phone, 'Background').click();
     await choose(phone, 'Alerts', 'Allowed');
     await button(phone, 'Resume').click();
-    await expect(panelOf(phone)).toContainText('8 scheduled');
+    await expect(panelOf(phone)).toContainText('11 scheduled');
     await button(phone, 'Background').click();
     await button(phone, 'Skip to the next').click();
     const home = page.getByRole('region', { name: 'Home screen' });
