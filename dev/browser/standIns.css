@@ -125,3 +125,8 @@ textarea {
     opacity: 0;
   }
 }
+
+/* html2canvas finds a font's baseline with an image, which has to be inline. */
+body > div > span + img {
+  display: inline;
+}

@@ -33,9 +33,9 @@ export default function ProjectScreen({
         returnObjects: true,
         title: project?.title ?? t('capsule.damagedTitle')
       }),
-      async () => {
-        await deleteProject(journal, id);
+      () => {
         navigation.goBack();
+        return deleteProject(journal, id);
       }
     );
 
@@ -43,7 +43,13 @@ export default function ProjectScreen({
     <Screen
       title={t(project ? `traveler.types.${project.type}` : 'traveler.title')}
     >
-      {project && <ProjectBody project={project} onDelete={handleDelete} />}
+      {project && (
+        <ProjectBody
+          key={project.id}
+          project={project}
+          onDelete={handleDelete}
+        />
+      )}
       {project === undefined && <Pending {...loading} />}
       {project === null && (
         <ScrollBody>

@@ -13,6 +13,7 @@ import {
 import Pending from '../components/Pending';
 import PremiumOffer from '../components/PremiumOffer';
 import ProjectCard from '../components/traveler/ProjectCard';
+import SliderTeaser from '../components/traveler/SliderTeaser';
 import { useRecords } from '../hooks/useRecords';
 import { useSettings } from '../hooks/useSettings';
 import { listProjects } from '../lib/traveler/projects';
@@ -41,13 +42,16 @@ export default function TravelerScreen({
               <View style={{ height: PILL_CLEARANCE / 2 }} />
             </EmptyState>
           ) : (
-            <PremiumOffer
-              hue="teal"
-              icon="compare"
-              title={t('traveler.offer.title')}
-              pitch={t('traveler.offer.pitch')}
-              points={POINTS.map(point => t(`traveler.offer.${point}`))}
-            />
+            <>
+              <SliderTeaser />
+              <PremiumOffer
+                hue="teal"
+                icon="compare"
+                title={t('traveler.offer.title')}
+                pitch={t('traveler.offer.pitch')}
+                points={POINTS.map(point => t(`traveler.offer.${point}`))}
+              />
+            </>
           )}
         </ScrollBody>
       )}

@@ -13,7 +13,8 @@ export default function Backstage({
       className="absolute left-0 top-0 size-px overflow-hidden opacity-0"
       style={{ pointerEvents: 'none' }}
     >
-      {children}
+      {/* Out of the flow, or a phone would squeeze text into the one point. */}
+      <View className="absolute">{children}</View>
     </View>
   );
 }

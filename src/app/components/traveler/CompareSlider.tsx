@@ -9,10 +9,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { HUES, Icon } from '~/common/ui';
-import type { Pair } from '../../hooks/useMeasuredPhoto';
-import { clamp, placePair, type Size } from '../../lib/traveler/geometry';
-import type { Adjustment } from '../../lib/traveler/kinds';
-import PlacedPhoto from './PlacedPhoto';
+import { clamp, type Size } from '../../lib/traveler/geometry';
+import type { PhotoRole } from '../../lib/traveler/kinds';
 import RoleTag from './RoleTag';
 
 const KNOB = 44;
@@ -36,17 +34,15 @@ const STEPS: Record<string, number> = {
 
 /** The after photo over the before, clipped to the right of the handle. */
 export default function CompareSlider({
-  pair,
-  adjustment,
-  stage
+  stage,
+  children
 }: {
-  pair: Pair;
-  adjustment: Adjustment | null;
   stage: Size;
+  /** Draws one of the two, in a view that is positioned absolutely. */
+  children: (role: PhotoRole) => ReactElement;
 }): ReactElement {
   const { t } = useTranslation();
   const { width } = stage;
-  const placed = placePair(stage, pair, adjustment);
   const position = useSharedValue(0.5);
   // For screen readers. It catches up when the finger lifts.
   const [percent, setPercent] = useState(50);
@@ -114,21 +110,13 @@ export default function CompareSlider({
         }
         {...keys}
       >
-        <PlacedPhoto
-          uri={pair.before.uri}
-          stage={stage}
-          placement={placed.before}
-        />
+        {children('before')}
         <RoleTag of="before" />
         <Animated.View
           style={[StyleSheet.absoluteFill, styles.window, atHandle]}
         >
           <Animated.View style={[stage, heldStill]}>
-            <PlacedPhoto
-              uri={pair.after.uri}
-              stage={stage}
-              placement={placed.after}
-            />
+            {children('after')}
             <RoleTag of="after" />
           </Animated.View>
           <View className="absolute inset-y-0 w-0.5 bg-white" />

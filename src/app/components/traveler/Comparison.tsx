@@ -9,6 +9,7 @@ import {
   type Pair,
   useMeasuredPhoto
 } from '../../hooks/useMeasuredPhoto';
+import { placePair } from '../../lib/traveler/geometry';
 import {
   type CompleteProject,
   setAdjustment
@@ -16,6 +17,7 @@ import {
 import AlignEditor from './AlignEditor';
 import CompareSlider from './CompareSlider';
 import PhotoFrame from './PhotoFrame';
+import PlacedPhoto from './PlacedPhoto';
 import ShareSheet from './ShareSheet';
 import SinglePhoto from './SinglePhoto';
 
@@ -67,11 +69,15 @@ export default function Comparison({
           <PhotoFrame aspect={before.picture?.aspect}>
             {stage =>
               pair && (
-                <CompareSlider
-                  pair={pair}
-                  adjustment={adjustment}
-                  stage={stage}
-                />
+                <CompareSlider stage={stage}>
+                  {role => (
+                    <PlacedPhoto
+                      uri={pair[role].uri}
+                      stage={stage}
+                      placement={placePair(stage, pair, adjustment)[role]}
+                    />
+                  )}
+                </CompareSlider>
               )
             }
           </PhotoFrame>

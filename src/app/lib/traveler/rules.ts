@@ -1,11 +1,11 @@
 import {
   add,
   differenceInCalendarDays,
+  differenceInCalendarMonths,
   type Duration,
-  intervalToDuration,
-  setHours,
-  startOfDay
+  monthsToYears
 } from 'date-fns';
+import { monthsInYear } from 'date-fns/constants';
 import { z } from 'zod';
 import { because, titleRule } from '../input';
 import { dayOf, dayStart } from '../time/days';
@@ -64,22 +64,22 @@ export const targetAfter = (today: string, preset: TargetPreset): string =>
 export const daysToGo = (targetDate: string, now: number): number =>
   Math.max(0, differenceInCalendarDays(dayStart(targetDate), now));
 
-const SPAN_UNITS = ['years', 'months', 'days'] as const;
-
-/** Unlike midnight, noon exists on every day in every time zone. */
-const noonOf = (instant: number): Date => setHours(startOfDay(instant), 12);
-
 /** The calendar time between two days, in its two largest adjacent units. */
 export function timeBetween(
-  from: number,
-  to: number
-): { unit: (typeof SPAN_UNITS)[number]; count: number }[] {
-  const span = intervalToDuration({
-    start: noonOf(Math.min(from, to)),
-    end: noonOf(Math.max(from, to))
-  });
-  return SPAN_UNITS.slice(span.years ? 0 : 1)
-    .slice(0, 2)
-    .map(unit => ({ unit, count: span[unit] ?? 0 }))
-    .filter(({ count }) => count > 0);
+  one: number,
+  other: number
+): { unit: 'years' | 'months' | 'days'; count: number }[] {
+  const [from, to] = [Math.min(one, other), Math.max(one, other)];
+  const daysPast = (months: number): number =>
+    differenceInCalendarDays(to, add(from, { months }));
+  let months = differenceInCalendarMonths(to, from);
+  if (daysPast(months) < 0) months--;
+  const years = monthsToYears(months);
+  return (
+    [
+      { unit: 'years', count: years },
+      { unit: 'months', count: months % monthsInYear },
+      { unit: 'days', count: years > 0 ? 0 : daysPast(months) }
+    ] as const
+  ).filter(({ count }) => count > 0);
 }
