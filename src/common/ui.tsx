@@ -35,6 +35,7 @@ export {
 } from './components/Touchable';
 export { Curtain } from './contexts/CurtainContext';
 export { ThemeProvider } from './contexts/ThemeContext';
+export { useAnnouncement } from './hooks/useAnnouncement';
 export { useConfirm } from './hooks/useConfirm';
 export { useNotice } from './hooks/useNotice';
 export { usePress } from './hooks/usePress';

@@ -73,7 +73,10 @@ export default function MoreScreen(): ReactElement {
               premium
                 ? t('more.owned')
                 : usage &&
-                  t('more.usage', { used: usage.capsules, max: FREE_CAPSULES })
+                  t(
+                    usage.capsules < FREE_CAPSULES ? 'more.usage' : 'more.full',
+                    { used: usage.capsules, max: FREE_CAPSULES }
+                  )
             }
             onPress={() => navigate(PAYWALL)}
           />

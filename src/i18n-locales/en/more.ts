@@ -6,6 +6,7 @@ export default {
   travelerHint: 'Compare before and after photos',
   predictionsHint: 'Guess today, find out in years',
   usage: '{{used, number}} of {{max}} free capsules',
+  full: 'Free plan is full',
   owned: 'Yours for life',
   promise: 'Amberpost sends nothing anywhere.'
 };

@@ -12,7 +12,10 @@ export default {
   },
   full: {
     title: 'Your free plan is full',
-    text: 'It holds {{max}} capsules. To seal another, get Premium or delete one.',
+    text_one:
+      'It holds {{max}} capsules. To seal another, get Premium or delete one.',
+    text_other:
+      'It holds {{max}} capsules. All of yours stay readable, but sealing another takes Premium or deleting {{count, number}}.',
     kept: 'Your letter is kept, whatever you choose.'
   },
   unlimited: 'Unlimited capsules',
@@ -25,7 +28,6 @@ export default {
   themes: 'Premium themes',
   later: 'Coming later',
   price: '{{price}}, one time',
-  askingPrice: 'Asking the store for the price…',
   buy: 'Buy',
   restore: 'Restore purchase',
   done: {

@@ -8,6 +8,7 @@ export default {
   travelerHint: 'Compara fotos de antes y después',
   predictionsHint: 'Predice hoy y compruébalo en unos años',
   usage: '{{used, number}} de {{max}} cápsulas gratis',
+  full: 'Plan gratuito lleno',
   owned: 'Tuyo para siempre',
   promise: 'Amberpost no envía nada a ninguna parte.'
 } satisfies typeof en;

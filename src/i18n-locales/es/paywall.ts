@@ -14,7 +14,10 @@ export default {
   },
   full: {
     title: 'Tu plan gratuito está lleno',
-    text: 'Caben {{max}} cápsulas. Para sellar otra, consigue Premium o elimina una.',
+    text_one:
+      'Caben {{max}} cápsulas. Para sellar otra, consigue Premium o elimina una.',
+    text_other:
+      'Caben {{max}} cápsulas. Puedes seguir leyendo todas las tuyas, pero para sellar otra necesitas Premium o eliminar {{count, number}}.',
     kept: 'Tu carta queda guardada, elijas lo que elijas.'
   },
   unlimited: 'Cápsulas ilimitadas',
@@ -27,7 +30,6 @@ export default {
   themes: 'Temas Premium',
   later: 'Más adelante',
   price: '{{price}}, pago único',
-  askingPrice: 'Consultando el precio en la tienda…',
   buy: 'Comprar',
   restore: 'Restaurar compra',
   done: {

@@ -9,7 +9,13 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { Button, EmptyState, List, Skeleton } from '~/common/ui';
+import {
+  Button,
+  EmptyState,
+  List,
+  Skeleton,
+  useAnnouncement
+} from '~/common/ui';
 import { useCapsuleMenu } from '../../hooks/useCapsuleMenu';
 import { useNow } from '../../hooks/useNow';
 import type { Snapshot } from '../../lib/collection/collection';
@@ -22,6 +28,7 @@ import {
 } from '../../lib/collection/select';
 import { searchWords } from '../../lib/search/fold';
 import EntryRow from './EntryRow';
+import { activeChoices } from './filterChoices';
 import ListControls from './ListControls';
 import SearchField from './SearchField';
 
@@ -71,6 +78,11 @@ export default function CapsuleFinder({
   };
 
   const awaited = reading === 'titles' || words.length > 0 ? reading : null;
+  const status = awaited
+    ? t(`capsules.reading.${awaited}`)
+    : t('capsules.count', { count: found.length });
+  useAnnouncement(words.length > 0 ? status : undefined);
+
   return (
     <>
       <SearchField value={typed} onChange={handleType} onFocus={onSearch} />
@@ -84,11 +96,7 @@ export default function CapsuleFinder({
         onScrollBeginDrag={Keyboard.dismiss}
         ListHeaderComponent={
           <ListControls
-            status={
-              awaited
-                ? t(`capsules.reading.${awaited}`)
-                : t('capsules.count', { count: found.length })
-            }
+            status={status}
             filters={filters}
             sort={sort}
             onFilters={setFilters}
@@ -103,7 +111,7 @@ export default function CapsuleFinder({
               icon="email-search-outline"
               title={t('capsules.noMatches.title')}
               hint={t(
-                `capsules.noMatches.${words.length > 0 ? 'words' : 'filters'}`
+                `capsules.noMatches.${activeChoices(filters).length > 0 ? 'filters' : 'words'}`
               )}
             >
               <Button

@@ -88,7 +88,7 @@ export default function ListControls({
           onChange={onFilters}
         />
       )}
-      <Text aria-live="polite" variant="secondary" tone="hint" className="px-1">
+      <Text variant="secondary" tone="hint" className="px-1">
         {status}
       </Text>
     </View>

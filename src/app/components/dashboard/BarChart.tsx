@@ -62,7 +62,7 @@ export default function BarChart({
                 {count || '\u00A0'}
               </Text>
               <View
-                className="w-full max-w-8 rounded-md"
+                className="w-3/4 max-w-8 rounded-md"
                 style={{
                   height,
                   backgroundColor: count > 0 ? colors.primary : colors.skeleton

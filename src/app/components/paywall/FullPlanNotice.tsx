@@ -17,7 +17,10 @@ export default function FullPlanNotice(): ReactElement | null {
         {t('paywall.full.title')}
       </Text>
       <Text variant="secondary" tone="onTint">
-        {t('paywall.full.text', { max: FREE_CAPSULES })}
+        {t('paywall.full.text', {
+          max: FREE_CAPSULES,
+          count: usage.capsules - FREE_CAPSULES + 1
+        })}
       </Text>
       {usage.hasDraft && (
         <Text variant="button" tone="onTint">
