@@ -1,4 +1,3 @@
-import JSZip from 'jszip';
 import { type ByteSink, concat, utf8 } from '../bytes/streams';
 import type { Step } from '../job';
 import { PAYLOAD_NAME } from './header';
@@ -20,6 +19,8 @@ export async function writeZip(
   step: Step,
   produce: (payload: ByteSink) => Promise<void>
 ): Promise<void> {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Loads on first use, with no split bundle for the dev server to serve.
+  const JSZip: typeof import('jszip') = require('jszip');
   const zipped: Uint8Array[] = [];
   const flush = (): Promise<void> => output.write(concat(zipped.splice(0)));
 
