@@ -35,7 +35,7 @@ test('the release seals a capsule, and opens it from its alert', async () => {
   fireEvent.changeText(screen.getByLabelText('Letter'), LETTER);
   owner.choose([{ mime: 'image/jpeg', content: JPEG }]);
   await press('Library');
-  await screen.findByRole('button', { name: /^Remove Photo/ });
+  await screen.findByRole('button', { name: /^Remove.*Photo/ });
   await waitFor(() =>
     expect(filesBelow(`${folders.cache}/ImagePicker`)).toEqual([])
   );
