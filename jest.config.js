@@ -13,7 +13,7 @@ const phone = (os, folders) => ({
   },
   setupFilesAfterEnv: ['<rootDir>/test/support/nativeSetup.ts'],
   transformIgnorePatterns: [
-    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify|nativewind|standard-navigation|mime/|unzipit/))'
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify|nativewind|standard-navigation|nanoid/|mime/|unzipit/))'
   ]
 });
 

@@ -25,7 +25,9 @@ const POCKET = 'M0 5L60 44L120 5V74Q120 80 114 80H6Q0 80 0 74Z';
 const SEAM =
   'M2 78.5L54 44Q60 44 66 44L118 78.5Q116.5 80 114 80H6Q3.5 80 2 78.5Z';
 const FLAP = 'M6 0H114Q119 0 120 5L65 47Q60 50.5 55 47L0 5Q1 0 6 0Z';
-const OPEN_FLAP = 'M3 80L55 42Q60 38.5 65 42L117 80Z';
+const OPEN_FLAP = 'M3 80L55 36Q60 32.5 65 36L117 80Z';
+const LINING = 'M10 80L57 41Q60 39 63 41L110 80Z';
+const INSIDE = 'M10.5 0H109.5L115 5V50H5V5Z';
 const PAPER = 'M13 4H107Q110 4 110 7V76H10V7Q10 4 13 4Z';
 const WRITING = 'M22 17H52M22 27H98M22 36H98M22 45H98M22 54H78';
 
@@ -39,23 +41,22 @@ export function during(
   return share * share * (3 - 2 * share);
 }
 
+/** Paper is the same colour in both themes. */
+const { paper, tint } = PALETTES.light;
+
 function Shape({
   d,
-  fill,
+  fill = tint,
   shade = 0
 }: {
   d: string;
-  fill: string;
+  fill?: string;
   shade?: number;
 }): ReactElement {
   return (
     <Svg viewBox="0 0 120 80" style={StyleSheet.absoluteFill}>
       <Path d={d} fill={fill} />
-      <Path
-        d={d}
-        fill={shade < 0 ? 'white' : 'black'}
-        opacity={Math.abs(shade)}
-      />
+      <Path d={d} fill={HUES.amber.bright} opacity={shade} />
     </Svg>
   );
 }
@@ -89,7 +90,7 @@ function SealHalf({
   );
 }
 
-/** A sealed envelope when `opening` is 0, and an open one when it is 1. */
+/** Sealed when `opening` is 0. At 1 it is open, and shows a lining in `hue`. */
 export default function Envelope({
   hue,
   width,
@@ -104,7 +105,6 @@ export default function Envelope({
   const height = (width * 2) / 3;
   const sealSize = 2 * Math.round(width * 0.16);
   const fill = HUES[hue].deep;
-  const { paper, line } = PALETTES.light;
 
   const swelling = useAnimatedStyle(() => ({
     transform: [{ scale: 1 + 0.2 * during(opening.get(), STAGES.swell) }]
@@ -127,12 +127,14 @@ export default function Envelope({
       <Animated.View
         style={[layer, { top: 1 - height, transformOrigin: 'bottom' }, folding]}
       >
-        <Shape d={OPEN_FLAP} fill={fill} shade={0.3} />
+        <Shape d={OPEN_FLAP} shade={0.4} />
+        <Shape d={LINING} fill={fill} />
       </Animated.View>
-      <Shape d={BODY} fill={fill} shade={0.3} />
+      <Shape d={BODY} shade={0.4} />
+      <Shape d={INSIDE} fill={fill} />
       <Animated.View style={[layer, rising]}>
         <Svg viewBox="0 0 120 80" style={StyleSheet.absoluteFill}>
-          <Path d={PAPER} fill={paper} stroke={line} strokeWidth={0.4} />
+          <Path d={PAPER} fill={paper} />
           <Path
             d={WRITING}
             stroke={fill}
@@ -142,10 +144,10 @@ export default function Envelope({
           />
         </Svg>
       </Animated.View>
-      <Shape d={POCKET} fill={fill} />
-      <Shape d={SEAM} fill={fill} shade={-0.07} />
+      <Shape d={POCKET} shade={0.4} />
+      <Shape d={SEAM} shade={0.28} />
       <Animated.View style={[layer, { transformOrigin: 'top' }, lifting]}>
-        <Shape d={FLAP} fill={fill} shade={-0.18} />
+        <Shape d={FLAP} shade={0.12} />
       </Animated.View>
       <Animated.View
         style={[layer, styles.seal, { top: height * 0.06 }, swelling]}

@@ -43,7 +43,7 @@ function directionOf(line: string): Passage['direction'] | null {
  */
 export function toPassages(body: string): Passage[] {
   const passages: Passage[] = [];
-  const letter = body.replace(/\r\n?/g, '\n').trimEnd();
+  const letter = body.replace(/\r\n?/g, '\n').replace(/^\n+/, '').trimEnd();
   let room = 0;
   for (const line of letter.match(LINES) ?? []) {
     const direction = directionOf(line) ?? passages.at(-1)?.direction ?? 'ltr';
