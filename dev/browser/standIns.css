@@ -26,6 +26,13 @@ textarea {
   field-sizing: content;
 }
 
+/* On a phone, a covered screen keeps its layout. Without one, a list measures
+   every row as empty and mounts them all. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .dev-viewfinder {
   position: absolute;
   inset: 0;

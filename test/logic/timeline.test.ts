@@ -231,6 +231,6 @@ test('the overview holds unjudged predictions and due, unfinished projects', asy
   expect(await readOverview(journal, '2030-05-01')).toMatchObject({
     hasCapsules: false,
     revealTimes: [soon.revealAt, late.revealAt],
-    dueProjects: [{ title: 'Due' }, { title: 'Overdue' }]
+    dueProjects: [{ title: 'Overdue' }, { title: 'Due' }]
   });
 });

@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { listAttachments } from '~/app/lib/capsules/attachments';
 import { findCapsule } from '~/app/lib/capsules/capsules';
+import { updateSettings } from '~/app/lib/settings/settings';
 import { capsules } from '~/app/lib/storage/schema';
 import { createPhone, DAY, photoBytes, sealCapsule } from '../support/phone';
 import { heading, press, renderApp } from '../support/renderApp';
@@ -153,6 +154,19 @@ test('a video that is slow to decrypt can be cancelled, and never starts after t
   await plainCopies(phone, 0);
   await interrupt(() => leaveAndReturn(phone));
   await plainCopies(phone, 1);
+});
+
+test('nothing plays behind the lock’s cover', async () => {
+  const { phone } = await reveal(['video'], ({ journal }) => {
+    journal.services.biometrics.authenticate = async () => 'success';
+    return updateSettings(journal, { biometricLock: true });
+  });
+  await press('Play: Video');
+  await screen.findByLabelText('Video');
+  await act(async () => phone.handset.set({ presence: 'inactive' }));
+  expect(
+    screen.queryByLabelText('Video', { includeHiddenElements: true })
+  ).toBeNull();
 });
 
 test('a video with no room says so, and plays once there is', async () => {

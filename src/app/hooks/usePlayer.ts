@@ -5,6 +5,7 @@ import { makeDisplayCopy } from '../lib/media/displayCopy';
 import type { SealedFile } from '../lib/storage/sealedFiles';
 import { useJob } from './useJob';
 import { useJournal } from './useJournal';
+import { useLock } from './useLock';
 
 interface Player {
   /**
@@ -17,6 +18,12 @@ interface Player {
 
 /** Stops the one player that may make a sound. */
 let stopCurrent: (() => void) | null = null;
+
+function giveUpTurn(stop: () => void): void {
+  if (stopCurrent !== stop) return;
+  stopCurrent = null;
+  stop();
+}
 
 export const stopPlaying = (): void => stopCurrent?.();
 
@@ -32,11 +39,7 @@ export function usePlayer(sealed: SealedFile, stop: () => void): Player {
   const [failure, setFailure] = useState<FailureCode | null>(null);
 
   useEffect(() => {
-    const leave = (): void => {
-      if (stopCurrent !== stop) return;
-      stopCurrent = null;
-      stop();
-    };
+    const leave = (): void => giveUpTurn(stop);
     const stopBlur = navigation?.addListener('blur', leave);
     const stopPresence = journal.services.system.onPresence(presence => {
       if (presence === 'background') leave();
@@ -49,6 +52,12 @@ export function usePlayer(sealed: SealedFile, stop: () => void): Player {
       copy.current = {};
     };
   }, [journal, navigation, stop]);
+
+  // The lock's cover also comes down while the app is only inactive.
+  const { locked } = useLock();
+  useEffect(() => {
+    if (locked) giveUpTurn(stop);
+  }, [locked, stop]);
 
   const decrypt = async (title: string): Promise<string> => {
     const lease = new AbortController();

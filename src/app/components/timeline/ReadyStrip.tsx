@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { ColorCard, Icon, type Look, Text, Touchable } from '~/common/ui';
 import type { Capsule } from '../../lib/capsules/capsules';
 import type { Project } from '../../lib/traveler/projects';
@@ -9,9 +9,6 @@ import { PREDICTIONS, PROJECT, REVEAL } from '../../screens';
 import { CATEGORY_LOOKS } from '../categoryLooks';
 import { PREDICTIONS_LOOK } from '../predictions/predictionLooks';
 import { PROJECT_LOOKS } from '../traveler/projectLooks';
-
-/** Two fit a phone, with the edge of a third to show that the strip scrolls. */
-const TILE_WIDTH = 156;
 
 function Tile({
   title,
@@ -23,22 +20,18 @@ function Tile({
   action: string;
   onPress: () => void;
 }): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
   return (
     <Touchable
       aria-label={`${action}: ${title}`}
       className="grow"
-      style={{
-        width: Math.min(TILE_WIDTH * Math.max(1, fontScale), width * 0.8)
-      }}
       onPress={onPress}
     >
-      <ColorCard compact className="min-h-32 grow" {...look}>
-        <Text variant="strong" tone="white">
+      <ColorCard compact className="min-h-32 min-w-36 grow" {...look}>
+        <Text variant="strong" tone="white" className="max-w-48">
           {title}
         </Text>
         <View className="flex-row items-center gap-1">
-          <Text variant="button" tone="white" className="shrink">
+          <Text variant="button" tone="white" className="max-w-48">
             {action}
           </Text>
           <Icon name="arrow-right" size={16} tone="white" />

@@ -1,4 +1,4 @@
-import { and, desc, eq, isNotNull, type SQL } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, isNull, lte, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 import { Failure, unlessDamaged } from '../failure';
 import { enforce } from '../input';
@@ -79,6 +79,16 @@ async function readProjects(journal: Journal, where?: SQL): Promise<Project[]> {
 /** Those in progress, soonest first, then the complete ones, newest first. */
 export const listProjects = (journal: Journal): Promise<Project[]> =>
   readProjects(journal);
+
+/** Those in progress whose target date has come, soonest first. */
+export const listDueProjects = (
+  journal: Journal,
+  today: string
+): Promise<Project[]> =>
+  readProjects(
+    journal,
+    and(isNull(afters.id), lte(projects.targetDate, today))
+  );
 
 /** Null when it was deleted. */
 export async function findProject(
