@@ -131,7 +131,7 @@ export default {
     saved: 'Fotos alineadas'
   },
   share: {
-    title: 'Compartir imagen',
+    title: 'Tu imagen',
     preview: 'Las fotos del antes y del después, una junto a otra',
     drawing: 'Preparando tu imagen',
     privacy:

@@ -94,6 +94,7 @@ export default function CompareSlider({
         accessible
         collapsable={false}
         tabIndex={0}
+        // iOS does not make `role="slider"` adjustable.
         accessibilityRole="adjustable"
         aria-label={t('traveler.compare.label')}
         aria-valuemin={0}

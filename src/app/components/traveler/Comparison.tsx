@@ -9,9 +9,11 @@ import {
   type Pair,
   useMeasuredPhoto
 } from '../../hooks/useMeasuredPhoto';
+import { Failure } from '../../lib/failure';
 import { placePair } from '../../lib/traveler/geometry';
 import {
   type CompleteProject,
+  findProject,
   setAdjustment
 } from '../../lib/traveler/projects';
 import AlignEditor from './AlignEditor';
@@ -39,22 +41,38 @@ export default function Comparison({
   const pair = before.picture &&
     after.picture && { before: before.picture, after: after.picture };
 
-  const align = (pair: Pair): Promise<unknown> =>
-    show(close => (
+  // A sheet keeps what it opens with, and the screen can lag behind a save.
+  const open = (
+    render: (
+      stored: CompleteProject,
+      pair: Pair,
+      close: () => void
+    ) => ReactElement
+  ): Promise<void> =>
+    attempt(async () => {
+      const stored = await findProject(journal, project.id);
+      if (!pair || !stored?.after) throw new Failure('notFound');
+      const complete = { ...stored, after: stored.after };
+      await show(close => render(complete, pair, close));
+    });
+  const handleAlign = (): Promise<void> =>
+    open((stored, pair, close) => (
       <AlignEditor
         pair={pair}
-        initial={adjustment}
+        initial={stored.after.adjustment}
         onSave={changed =>
           attempt(async () => {
-            await setAdjustment(journal, project.id, changed);
+            await setAdjustment(journal, stored.id, changed);
             toast(t('traveler.align.saved'));
             close();
           })
         }
       />
     ));
-  const share = (pair: Pair): Promise<unknown> =>
-    show(close => <ShareSheet project={project} pair={pair} onDone={close} />);
+  const handleShare = (): Promise<void> =>
+    open((stored, pair, close) => (
+      <ShareSheet project={stored} pair={pair} onDone={close} />
+    ));
 
   return (
     <View className="gap-3">
@@ -91,14 +109,14 @@ export default function Comparison({
               label={t('traveler.align.title')}
               className="grow"
               disabled={!pair}
-              onPress={() => pair && align(pair)}
+              onPress={handleAlign}
             />
             <Button
               icon="share-variant"
               label={t('common.share')}
               className="grow"
               disabled={!pair}
-              onPress={() => pair && share(pair)}
+              onPress={handleShare}
             />
           </View>
         </>
