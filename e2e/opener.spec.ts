@@ -12,6 +12,7 @@ import {
   PASSPHRASE,
   readFrames
 } from '../test/support/referenceFormat';
+import { backUp } from './flows/backup';
 import { expect, png, test } from './support';
 import { expectAccessible } from './support/accessibility';
 
@@ -94,6 +95,26 @@ test('the opener lists a backup, and asks before opening a capsule early', async
     );
   }
   await expectAccessible(page);
+});
+
+test('the opener shows a backup that was just made in the app', async ({
+  page,
+  newPhone
+}) => {
+  const phone = await newPhone();
+  await phone.start({ premium: true, samples: 'month' });
+  const { buffer } = await backUp(phone);
+  const frames = readFrames(buffer);
+  const isUnique = (title: string) =>
+    frames.filter(each => each.title?.includes(title)).length === 1;
+  const { title, body } = frames.find(
+    each => each.body && each.openedAt && isUnique(each.title)
+  );
+
+  await unlock(page, buffer);
+  await press(page, title);
+  await expect(page.getByRole('heading', { name: title })).toBeVisible();
+  await expect(page.getByRole('article')).toContainText(body);
 });
 
 test('the opener shows, plays and saves all of an export', async ({ page }) => {
