@@ -46,7 +46,7 @@ const sized = (width: number, aspect: number): Size => ({
   height: width / aspect
 });
 
-export const cover = (aspect: number, box: Size): Size =>
+const cover = (aspect: number, box: Size): Size =>
   sized(Math.max(box.width, box.height * aspect), aspect);
 
 export const contain = (aspect: number, box: Size): Size =>
