@@ -19,16 +19,19 @@ export function useAfterSeal(): (capsule: CapsuleFields) => Promise<void> {
   const { show } = useSheets();
   const toast = useToast();
 
-  // Timeline comes in beneath the scene, so it is there when that leaves.
-  const handleStamp = (): void => {
-    system.haptic('seal');
+  // Timeline loads beneath the scene, so the capsule is there when that leaves.
+  const handleCovered = (): void =>
     navigation.navigate(HOME, { screen: TIMELINE }, { pop: true });
-  };
 
   return async capsule => {
     await show(
       close => (
-        <SealingScene capsule={capsule} onStamp={handleStamp} onEnd={close} />
+        <SealingScene
+          capsule={capsule}
+          onCovered={handleCovered}
+          onStamp={() => system.haptic('seal')}
+          onEnd={close}
+        />
       ),
       { dismissable: false }
     );

@@ -59,8 +59,8 @@ export default function CameraStage({
 
   // A new viewfinder for each change: only a new one says when it is ready.
   const restart = (changes: Partial<typeof setup> = {}): void => {
-    setSetup({ ...setup, ...changes });
-    setStarts(starts + 1);
+    setSetup(now => ({ ...now, ...changes }));
+    setStarts(count => count + 1);
     setState('starting');
   };
   const handleMode = (mode: CameraProps['mode']): Promise<void> =>

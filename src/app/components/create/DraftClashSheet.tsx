@@ -32,8 +32,8 @@ export default function DraftClashSheet({
         </>
       }
     >
-      <DraftSummary draft={draft} />
       <Text tone="muted">{t('create.clash.message')}</Text>
+      <DraftSummary draft={draft} />
     </Sheet>
   );
 }

@@ -1,6 +1,7 @@
 import { type ReactElement, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Button, ErrorText, Text } from '~/common/ui';
 import type { Autosave } from '../../lib/drafts/autosave';
 
@@ -8,14 +9,24 @@ interface Props {
   autosave: Autosave;
 }
 
-/** A quiet word beside the form's title. */
-export function SaveStatus({ autosave }: Props): ReactElement | null {
+/** Beside the form's title. It keeps its size, so the title never rewraps. */
+export function SaveStatus({ autosave }: Props): ReactElement {
   const { t } = useTranslation();
   const state = useSyncExternalStore(autosave.subscribe, autosave.state);
-  if (state !== 'saving' && state !== 'saved') return null;
+  // The keyboard hides Seal, and in a letter it has no key that closes it.
+  if (useKeyboardState(keyboard => keyboard.isVisible)) {
+    return (
+      <Button mode="text" label={t('common.done')} onPress={Keyboard.dismiss} />
+    );
+  }
   return (
-    <Text variant="caption" tone="hint" className="pr-2">
-      {t(`create.draft.${state}`)}
+    <Text
+      tone="hint"
+      maxFontSizeMultiplier={1.2}
+      className="min-w-20 pr-2 text-right"
+      style={{ fontSize: 12 }}
+    >
+      {(state === 'saving' || state === 'saved') && t(`create.draft.${state}`)}
     </Text>
   );
 }

@@ -18,7 +18,8 @@ import Envelope, { during, STAGES } from '../Envelope';
 import WaxSeal from '../WaxSeal';
 
 // In milliseconds. The scene slides in before the envelope starts to close.
-const CLOSE = [280, 1000] as const;
+const COVERED = 400;
+const CLOSE = [300, 1000] as const;
 const STAMP = [940, 1200] as const;
 const SETTLE = [1200, 1600] as const;
 const END = 2100;
@@ -37,10 +38,13 @@ const RIPPLE = {
 /** The letter goes into its envelope, and the wax comes down on it. */
 export default function SealingScene({
   capsule: { category, unlockAt },
+  onCovered,
   onStamp,
   onEnd
 }: {
   capsule: CapsuleFields;
+  /** The scene now hides the screen beneath it. */
+  onCovered: () => void;
   onStamp: () => void;
   onEnd: () => void;
 }): ReactElement {
@@ -52,11 +56,12 @@ export default function SealingScene({
   useEffect(() => {
     time.set(withTiming(END, { duration: END, easing: Easing.linear }));
     const timers = [
+      setTimeout(onCovered, still ? 0 : COVERED),
       setTimeout(onStamp, still ? 0 : STAMP[1]),
       setTimeout(onEnd, still ? STILL_END : END)
     ];
     return () => timers.forEach(timer => clearTimeout(timer));
-  }, [onEnd, onStamp, still, time]);
+  }, [onCovered, onEnd, onStamp, still, time]);
 
   const opening = useDerivedValue(() =>
     interpolate(time.get(), CLOSE, [1, STAGES.lift[0]], 'clamp')
