@@ -80,4 +80,7 @@ test('a long list mounts only the rows in view', async ({ page, phone }) => {
   const rows = page.getByRole('button', { name: /, (Locked|Ready|Opened)/ });
   await expect(rows.first()).toBeVisible();
   expect(await rows.count()).toBeLessThan(40);
+
+  await page.getByRole('searchbox').pressSequentially('kyoto');
+  await expect(page.getByText(/^\d+ capsules$/)).toBeInViewport();
 });

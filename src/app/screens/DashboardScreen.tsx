@@ -13,6 +13,9 @@ import { useRecords } from '../hooks/useRecords';
 import { readDashboard } from '../lib/dashboard/dashboard';
 import type { Journal } from '../lib/journal/journal';
 
+/** Large text may wrap on either side of it, to stay under its own bar. */
+const BREAKABLE_DASH = '\u200B–';
+
 function DashboardBody(): ReactElement {
   const { t } = useTranslation();
   const { locale } = useFormat();
@@ -45,7 +48,7 @@ function DashboardBody(): ReactElement {
         tallies={data.month}
         now={now}
         labelOf={({ first, last }) =>
-          [...new Set([getDate(first), getDate(last)])].join('–')
+          [...new Set([getDate(first), getDate(last)])].join(BREAKABLE_DASH)
         }
         spokenLabelOf={({ first, last }) =>
           isSameDay(first, last)

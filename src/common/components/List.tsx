@@ -3,10 +3,20 @@ import {
   type FlashListProps,
   type FlashListRef
 } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, type Ref, useLayoutEffect, useRef } from 'react';
+import { View, type ViewProps } from 'react-native';
 
 const Gap = (): ReactElement => <View className="h-3" />;
+
+/** FlashList throws when a row's size arrives after the list lost that row. */
+function Cell({ onLayout, ...props }: ViewProps): ReactElement {
+  const report = useRef(onLayout);
+  useLayoutEffect(() => {
+    report.current = onLayout;
+    return () => void (report.current = undefined);
+  }, [onLayout]);
+  return <View {...props} onLayout={event => report.current?.(event)} />;
+}
 
 /** A screen's long list. It mounts only the rows in view, and reuses them. */
 export default function List<Item>({
@@ -20,6 +30,7 @@ export default function List<Item>({
   return (
     <View className="w-full max-w-content flex-1 self-center">
       <FlashList
+        CellRendererComponent={Cell}
         ItemSeparatorComponent={Gap}
         keyboardShouldPersistTaps="handled"
         // A row added at the top should appear, not push in above the view.

@@ -4,7 +4,7 @@ export default {
   count_other: '{{count, number}} capsules',
   menu: 'Capsule',
   export: 'Export',
-  search: { label: 'Search capsules', clear: 'Clear search' },
+  search: { label: 'Search capsules', hint: 'Search', clear: 'Clear search' },
   reading: {
     titles: 'Loading more capsules…',
     letters: 'Still searching opened letters…'

@@ -6,7 +6,11 @@ export default {
   count_other: '{{count, number}} cápsulas',
   menu: 'Cápsula',
   export: 'Exportar',
-  search: { label: 'Buscar cápsulas', clear: 'Borrar búsqueda' },
+  search: {
+    label: 'Buscar cápsulas',
+    hint: 'Buscar',
+    clear: 'Borrar búsqueda'
+  },
   reading: {
     titles: 'Cargando más cápsulas…',
     letters: 'Buscando aún en las cartas abiertas…'

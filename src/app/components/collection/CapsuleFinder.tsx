@@ -1,12 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import {
-  type ReactElement,
-  useDeferredValue,
-  useEffect,
-  useMemo,
-  useRef,
-  useState
-} from 'react';
+import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import {
@@ -50,9 +43,8 @@ export default function CapsuleFinder({
   const [filters, setFilters] = useState(NO_FILTERS);
   const [sort, setSort] = useState<Sort>('newest');
 
-  // The field answers each key at once, and the list follows.
-  const query = useDeferredValue(typed);
-  const words = useMemo(() => searchWords(query), [query]);
+  // Not deferred: FlashList throws when a render with fewer rows is interrupted.
+  const words = useMemo(() => searchWords(typed), [typed]);
   const asOf = useNow(now =>
     filters.states.length > 0 ? lastUnlock(orders, now) : 0
   );

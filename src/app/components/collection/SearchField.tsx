@@ -21,7 +21,7 @@ export default function SearchField({
           role="searchbox"
           aria-label={t('capsules.search.label')}
           className="min-h-12 rounded-3xl bg-card px-11 py-2.5 text-[1rem] text-ink"
-          placeholder={t('capsules.search.label')}
+          placeholder={t('capsules.search.hint')}
           placeholderTextColor={colors.hint}
           cursorColor={colors.primary}
           autoCapitalize="none"

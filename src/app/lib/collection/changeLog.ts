@@ -1,9 +1,8 @@
 // SQLite itself notes which capsules a write touched, so no writer can forget
 // to, and a rollback takes its notes along. The log holds ids alone, in a
 // temporary table that lives in memory and ends with the connection.
-import { desc, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Db } from '../storage/database';
-import { capsules } from '../storage/schema';
 
 const CAPSULE_ID_COLUMNS = { capsules: 'id', attachments: 'capsuleId' };
 const CHANGED_ROWS = { INSERT: 'new', UPDATE: 'new', DELETE: 'old' };
@@ -22,16 +21,8 @@ const SETUP = [
   )
 ];
 
-/** Starts the log, and gives the id of every capsule so far, newest first. */
-export async function startChangeLog(db: Db): Promise<string[]> {
+export async function startChangeLog(db: Db): Promise<void> {
   for (const statement of SETUP) await db.run(sql.raw(statement));
-  const rows = await db.values<[string]>(
-    db
-      .select({ id: capsules.id })
-      .from(capsules)
-      .orderBy(desc(capsules.createdAt))
-  );
-  return rows.flat();
 }
 
 /** The capsules that were added, changed or deleted since the last call. */

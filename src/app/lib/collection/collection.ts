@@ -4,6 +4,7 @@ import { type FailureCode, failureCode } from '../failure';
 import { pace } from '../job';
 import type { Journal } from '../journal/journal';
 import type { Unsubscribe } from '../services/clock';
+import { createBacklog } from './backlog';
 import { startChangeLog, takeChanges } from './changeLog';
 import { addLetters, type Entry, readEntries } from './entries';
 import { keepEntries, NO_ENTRIES, type Orders, withEntries } from './orders';
@@ -24,7 +25,6 @@ export interface Collection {
   includeLetters(): Promise<void>;
 }
 
-const TITLES_PER_PAGE = 100;
 const LETTERS_PER_PAGE = 50;
 
 /** After the first page, the list is redrawn this often while more arrives. */
@@ -39,13 +39,13 @@ function createCollection(journal: Journal): Collection {
   let orders = NO_ENTRIES;
   let snapshot: Snapshot = { orders, reading: 'titles', failure: null };
   let log: 'unstarted' | 'unread' | 'read' = 'unstarted';
-  let titlesToRead: string[] = [];
+  let titlesToRead = createBacklog();
   let lettersToRead: Entry[] = [];
   let lettersWanted = false;
   let running: Promise<void> | null = null;
 
   const reading = (): Snapshot['reading'] => {
-    if (titlesToRead.length > 0) return 'titles';
+    if (!titlesToRead.isEmpty()) return 'titles';
     return lettersWanted && lettersToRead.length > 0 ? 'letters' : null;
   };
 
@@ -55,19 +55,19 @@ function createCollection(journal: Journal): Collection {
   };
 
   const readLog = async (): Promise<void> => {
-    const read = log === 'unstarted' ? startChangeLog : takeChanges;
+    if (log === 'unstarted') await journal.read(startChangeLog);
     log = 'read';
-    const ids = await journal.read(read);
+    const ids = await journal.read(takeChanges);
     if (ids.length === 0) return;
     const changed = new Set(ids);
     const unchanged = (entry: Entry): boolean => !changed.has(entry.capsule.id);
     orders = keepEntries(orders, unchanged);
     lettersToRead = lettersToRead.filter(unchanged);
-    titlesToRead = ids.concat(titlesToRead.filter(id => !changed.has(id)));
+    titlesToRead.addChanged(ids);
   };
 
   const readTitles = async (): Promise<void> => {
-    const ids = titlesToRead.splice(0, TITLES_PER_PAGE);
+    const ids = await journal.read(titlesToRead.takePage);
     const entries = await readEntries(journal, ids);
     orders = withEntries(orders, entries, compare);
     lettersToRead.push(
@@ -98,7 +98,7 @@ function createCollection(journal: Journal): Collection {
       failure = failureCode(error);
       log = 'unstarted';
       orders = NO_ENTRIES;
-      titlesToRead = [];
+      titlesToRead = createBacklog();
       lettersToRead = [];
     }
     running = null;
