@@ -105,13 +105,22 @@ test('Locked Detail counts down, postpones, adds to a calendar and deletes', asy
   ).toBeVisible();
 });
 
-test('scrolling reads more rows and mounts no more of them', async ({
+test('launch reads one page, and scrolling reads more but mounts no more', async ({
   page,
   phone
 }) => {
+  let decrypted = 0;
+  await page.exposeFunction('countDecryption', () => (decrypted += 1));
+  await page.addInitScript(`{
+    const decrypt = crypto.subtle.decrypt.bind(crypto.subtle);
+    crypto.subtle.decrypt = (...input) => (countDecryption(), decrypt(...input));
+  }`);
   await phone.start({ samples: 1500 });
   const rows = page.getByRole('button', { name: /, (Locked|Ready),/ });
   await rows.first().hover();
+  // Twenty titles and the key check, which making the samples also does.
+  await expect.poll(() => decrypted).toBe(22);
+
   const seen = new Set();
   await expect(async () => {
     await page.mouse.wheel(0, 700);
