@@ -90,6 +90,8 @@ function createCollection(journal: Journal): Collection {
         }
         if (reading() && clock.uptime() - publishedAt >= PUBLISH_MS) {
           publish();
+          // Counted from after the redraw, or a slow phone would do little else.
+          await system.breathe();
           publishedAt = clock.uptime();
         }
         await step(0);
