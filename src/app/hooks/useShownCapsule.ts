@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import { type Capsule, findCapsule } from '../lib/capsules/capsules';
 import type { Loaded } from './useLoaded';
@@ -10,7 +10,7 @@ export function useShownCapsule(id: string): Loaded<Capsule | null> {
   const loaded = useRecords(
     useCallback(journal => findCapsule(journal, id), [id])
   );
-  const gone = loaded.data === null;
+  const gone = useIsFocused() && loaded.data === null;
   useEffect(() => {
     if (gone) navigation.goBack();
   }, [gone, navigation]);

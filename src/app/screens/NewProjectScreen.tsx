@@ -16,15 +16,14 @@ import LengthCounter from '../components/LengthCounter';
 import PhotoPicker from '../components/traveler/PhotoPicker';
 import { PROJECT_LOOKS } from '../components/traveler/projectLooks';
 import TargetDateField from '../components/traveler/TargetDateField';
-import { useAlertPermission } from '../hooks/useAlertPermission';
 import { useAttempt } from '../hooks/useAttempt';
 import { useFieldError } from '../hooks/useFieldError';
 import { useJob } from '../hooks/useJob';
 import { useJournal } from '../hooks/useJournal';
 import { useLeaveGuard } from '../hooks/useLeaveGuard';
+import { useOfferAlerts } from '../hooks/useOfferAlerts';
 import { usePickedPhoto } from '../hooks/usePickedPhoto';
 import { isBlank, MAX_TITLE_LENGTH } from '../lib/input';
-import { askForAlerts } from '../lib/reminders/permission';
 import { dayOf } from '../lib/time/days';
 import { PROJECT_TYPES } from '../lib/traveler/kinds';
 import { createProject } from '../lib/traveler/projects';
@@ -44,7 +43,7 @@ export default function NewProjectScreen({
   const journal = useJournal();
   const runJob = useJob();
   const toast = useToast();
-  const alerts = useAlertPermission();
+  const offerAlerts = useOfferAlerts();
   const picked = usePickedPhoto();
   const page = useRef<KeyboardAwareScrollViewRef>(null);
   const { clock } = journal.services;
@@ -71,7 +70,7 @@ export default function NewProjectScreen({
     markSaved();
     navigation.replace(PROJECT, { id });
     toast(t('traveler.form.started'));
-    if (alerts === 'undecided') await askForAlerts(journal);
+    await offerAlerts(journal);
   };
   const handleStart = (): Promise<void> => {
     if (!picked.uri) {
