@@ -20,7 +20,7 @@ function nextDaily(
 }
 
 /** Shows each alert whose time has come, as the system would. */
-export function deliverDueAlerts(handset: Handset, now: number): void {
+function deliverDueAlerts(handset: Handset, now: number): void {
   const { pendingAlerts, shownAlerts, permissions } = handset.get();
   const due = pendingAlerts.filter(alert => alert.fireAt <= now);
   if (due.length === 0) return;

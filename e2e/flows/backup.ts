@@ -38,10 +38,7 @@ export async function backUp(phone: Phone) {
   return saveFile(phone);
 }
 
-export async function enterPassphrase(
-  { page }: Phone,
-  passphrase = PASSPHRASE
-) {
+async function enterPassphrase({ page }: Phone, passphrase = PASSPHRASE) {
   await page.getByRole('textbox', { name: 'Passphrase' }).fill(passphrase);
   await page.getByRole('button', { name: 'Unlock', exact: true }).click();
 }

@@ -6,32 +6,39 @@ import { Concealed } from '~/common/ui';
 import HomeTabBar from './components/HomeTabBar';
 import { useInterruptedPick } from './hooks/useInterruptedPick';
 import { useAlertTaps } from './hooks/useAlertTaps';
-import { HOME, type StackParams, type TabParams, TIMELINE } from './screens';
+import * as routes from './screens';
 import TimelineScreen from './screens/TimelineScreen';
 
 // Every screen but the first loads when it is first shown.
 /* eslint-disable @typescript-eslint/no-require-imports */
 const TAB_SCREENS = {
-  CAPSULES: () => require('./screens/CapsulesScreen').default,
-  CREATE: () => require('./screens/CreateScreen').default,
-  DASHBOARD: () => require('./screens/DashboardScreen').default,
-  MORE: () => require('./screens/MoreScreen').default
-} satisfies Record<Exclude<keyof TabParams, typeof TIMELINE>, unknown>;
+  [routes.CAPSULES]: () => require('./screens/CapsulesScreen').default,
+  [routes.CREATE]: () => require('./screens/CreateScreen').default,
+  [routes.DASHBOARD]: () => require('./screens/DashboardScreen').default,
+  [routes.MORE]: () => require('./screens/MoreScreen').default
+} satisfies Record<
+  Exclude<keyof routes.TabParams, typeof routes.TIMELINE>,
+  unknown
+>;
 
 const STACK_SCREENS = {
-  COMPOSE: () => require('./screens/ComposeScreen').default,
-  LOCKED_DETAIL: () => require('./screens/LockedDetailScreen').default,
-  REVEAL: () => require('./screens/RevealScreen').default,
-  TRAVELER: () => require('./screens/TravelerScreen').default,
-  NEW_PROJECT: () => require('./screens/NewProjectScreen').default,
-  PROJECT: () => require('./screens/ProjectScreen').default,
-  PREDICTIONS: () => require('./screens/PredictionsScreen').default,
-  NEW_PREDICTION: () => require('./screens/NewPredictionScreen').default,
-  SETTINGS: () => require('./screens/SettingsScreen').default,
-  BACKUP: () => require('./screens/BackupScreen').default,
-  PAYWALL: () => require('./screens/PaywallScreen').default,
-  PRIVACY: () => require('./screens/PrivacyScreen').default
-} satisfies Record<Exclude<keyof StackParams, typeof HOME>, unknown>;
+  [routes.COMPOSE]: () => require('./screens/ComposeScreen').default,
+  [routes.LOCKED_DETAIL]: () => require('./screens/LockedDetailScreen').default,
+  [routes.REVEAL]: () => require('./screens/RevealScreen').default,
+  [routes.TRAVELER]: () => require('./screens/TravelerScreen').default,
+  [routes.NEW_PROJECT]: () => require('./screens/NewProjectScreen').default,
+  [routes.PROJECT]: () => require('./screens/ProjectScreen').default,
+  [routes.PREDICTIONS]: () => require('./screens/PredictionsScreen').default,
+  [routes.NEW_PREDICTION]: () =>
+    require('./screens/NewPredictionScreen').default,
+  [routes.SETTINGS]: () => require('./screens/SettingsScreen').default,
+  [routes.BACKUP]: () => require('./screens/BackupScreen').default,
+  [routes.PAYWALL]: () => require('./screens/PaywallScreen').default,
+  [routes.PRIVACY]: () => require('./screens/PrivacyScreen').default
+} satisfies Record<
+  Exclude<keyof routes.StackParams, typeof routes.HOME>,
+  unknown
+>;
 /* eslint-enable @typescript-eslint/no-require-imports */
 
 const Tabs = createBottomTabNavigator();
@@ -50,7 +57,7 @@ function Home(): ReactElement {
       screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       tabBar={props => <HomeTabBar {...props} />}
     >
-      <Tabs.Screen name={TIMELINE} component={TimelineScreen} />
+      <Tabs.Screen name={routes.TIMELINE} component={TimelineScreen} />
       {Object.entries(TAB_SCREENS).map(([name, load]) => (
         <Tabs.Screen key={name} name={name} getComponent={load} />
       ))}
@@ -62,7 +69,7 @@ export default function Routes(): ReactElement {
   useAlertTaps();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name={HOME} component={Home} />
+      <Stack.Screen name={routes.HOME} component={Home} />
       {Object.entries(STACK_SCREENS).map(([name, load]) => (
         <Stack.Screen key={name} name={name} getComponent={load} />
       ))}

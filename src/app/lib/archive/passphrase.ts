@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { because, textLength } from '../input';
 
-export const MIN_PASSPHRASE_LENGTH = 8;
+const MIN_PASSPHRASE_LENGTH = 8;
 
 /** Undoes what keyboards differ in: accents, curly quotes and outer spaces. */
 export const normalizePassphrase = (typed: string): string =>
