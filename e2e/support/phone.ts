@@ -152,9 +152,16 @@ export class Phone {
   /** Leaves the app for just this long, however slow the machine is. */
   leaveFor(milliseconds: number) {
     return this.page.evaluate(span => {
+      const releases = [Date, performance].map(clock => {
+        const { now } = clock;
+        const held = clock.now();
+        clock.now = () => held;
+        return () => (clock.now = now);
+      });
       window.handset.set({ presence: 'background' });
       window.handset.pass(span);
       window.handset.set({ presence: 'active' });
+      releases.forEach(release => release());
     }, milliseconds);
   }
 
