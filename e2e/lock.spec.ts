@@ -149,6 +149,7 @@ test('no sheet, toast, alert tap or clock moved back gets past it', async ({
   await unlock();
 
   await sealCapsule(phone, { title: 'Lake', unlockIn: 5 * MINUTE });
+  await expect.poll(async () => (await phone.state()).pendingAlerts).toHaveLength(1);
   await button(phone, /^Lake/).click();
   await button(phone, 'Delete').click();
   const sheet = page.getByRole('dialog', { name: 'Delete capsule' });
@@ -193,7 +194,7 @@ test('a video or voice note falls silent, and its plain copy goes', async ({
     unlockIn: 2 * MINUTE
   });
   await phone.pass(2 * MINUTE);
-  await phone.tapAlert();
+  await button(phone, /^To me, later/).first().click();
 
   for (const name of [/^Play: Video/, /^Play: Voice note/]) {
     await button(phone, name).click();

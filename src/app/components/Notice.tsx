@@ -18,7 +18,6 @@ export default function Notice({
   const { top, bottom } = useSafeAreaInsets();
   return (
     <View
-      role="main"
       className="flex-1 bg-page"
       style={{ paddingTop: top, paddingBottom: bottom }}
     >
