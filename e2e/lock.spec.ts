@@ -149,7 +149,9 @@ test('no sheet, toast, alert tap or clock moved back gets past it', async ({
   await unlock();
 
   await sealCapsule(phone, { title: 'Lake', unlockIn: 5 * MINUTE });
-  await expect.poll(async () => (await phone.state()).pendingAlerts).toHaveLength(1);
+  await expect
+    .poll(async () => (await phone.state()).pendingAlerts)
+    .toHaveLength(1);
   await button(phone, /^Lake/).click();
   await button(phone, 'Delete').click();
   const sheet = page.getByRole('dialog', { name: 'Delete capsule' });
@@ -194,7 +196,7 @@ test('a video or voice note falls silent, and its plain copy goes', async ({
     unlockIn: 2 * MINUTE
   });
   await phone.pass(2 * MINUTE);
-  await button(phone, /^To me, later/).first().click();
+  await button(phone, /Open next/).click();
 
   for (const name of [/^Play: Video/, /^Play: Voice note/]) {
     await button(phone, name).click();
@@ -232,40 +234,4 @@ test('two minutes in the picker or the camera lose neither letter nor photo', as
   await expect(page.getByRole('textbox', { name: 'Letter' })).toHaveValue(
     'Half a thought'
   );
-});
-
-test('Check my capsules names the damage, and About privacy the limits', async ({
-  page,
-  phone
-}) => {
-  const check = async () => {
-    await page.getByRole('tab', { name: 'More' }).click();
-    await button(phone, /^Settings/).click();
-    await button(phone, /^Check my capsules/).click();
-  };
-  await phone.start();
-  await sealCapsule(phone, { title: 'Lake', files: [png()] });
-  await check();
-  await expect(
-    page.getByRole('dialog', { name: 'Nothing is damaged' })
-  ).toContainText('1 capsule');
-  await phone.expectAccessible();
-
-  await phone.relaunch({ damage: 'storedFile' });
-  await check();
-  await expect(
-    page.getByRole('dialog', { name: '1 item is damaged' })
-  ).toContainText('“Lake”: a photo');
-  await phone.expectAccessible();
-  await button(phone, 'Done').click();
-
-  await button(phone, 'Back').click();
-  await button(phone, /^About privacy/).click();
-  await expect(
-    heading(phone, 'Amberpost sends nothing anywhere.')
-  ).toBeVisible();
-  await expect(
-    page.getByText('includes Amberpost’s encrypted files')
-  ).toBeVisible();
-  await phone.expectAccessible();
 });

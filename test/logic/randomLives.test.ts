@@ -5,8 +5,14 @@ import fc from 'fast-check';
 import { Failure } from '~/app/lib/failure';
 import { startOver } from '~/app/lib/journal/contents';
 import { updateSettings } from '~/app/lib/settings/settings';
-import { bringIn, createQuickPhone, reschedule } from '../support/faults';
-import { actionsFor, copy, noRecords, viewOf } from '../support/lifeModel';
+import {
+  bringIn,
+  countingIds,
+  createQuickPhone,
+  reschedule
+} from '../support/faults';
+import { actionsFor } from '../support/lifeActions';
+import { copy, noRecords, viewOf } from '../support/lifeModel';
 import { DAY, MINUTE } from '../support/phone';
 
 const SEEDS = [1, 2, 3, 4];
@@ -59,10 +65,8 @@ async function runThread(name, steps, delay) {
 /** Only the seed decides a life: ids count up, and pacing sees no real time. */
 function createSeededPhone() {
   const phone = createQuickPhone();
-  let ids = 0;
   let uptime = 0;
-  phone.services.ciphers.randomId = () =>
-    `00000000-0000-4000-8000-${`${ids++}`.padStart(12, '0')}`;
+  phone.services.ciphers.randomId = countingIds();
   phone.services.clock.uptime = () => uptime++;
   return phone;
 }

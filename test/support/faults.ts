@@ -30,6 +30,12 @@ export function createQuickPhone() {
   return phone;
 }
 
+/** Stands in for `randomId`, so that two runs make the same ids. */
+export function countingIds() {
+  let count = 0;
+  return () => `00000000-0000-4000-8000-${String(count++).padStart(12, '0')}`;
+}
+
 export const reschedule = journal => createRescheduler(journal, alertTexts)();
 
 /** Restores or imports as the screen does, from picking the file on. */
@@ -113,13 +119,11 @@ export async function runProcess(phone, work, { at = -1, how = null } = {}) {
       })
     );
 
-  let ids = 0;
   const services = {
     ...phone.services,
-    // The same ids in every run, so that results can be compared.
     ciphers: {
       ...ciphers,
-      randomId: () => `00000000-0000-4000-8000-${`${ids++}`.padStart(12, '0')}`
+      randomId: countingIds()
     },
     files: watch('files', files),
     keystore: watch('keystore', keystore),

@@ -30,7 +30,7 @@ export default function Notice({
             </Text>
             {children}
           </View>
-          <View className="min-h-40 justify-end gap-3">{actions}</View>
+          <View className="gap-3">{actions}</View>
         </View>
       </ScrollBody>
     </View>

@@ -1,6 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button, ErrorText } from '~/common/ui';
 import Notice, { Explanation } from '../components/Notice';
 import WaxSeal from '../components/WaxSeal';
@@ -20,7 +21,12 @@ export default function LockScreen({
     <Notice
       picture={<WaxSeal size={128} />}
       title={t(state.locked ? 'lock.title' : 'lock.cover')}
-      actions={state.locked && <Unlock state={state} />}
+      actions={
+        // Room is kept, so the seal stays put as buttons come and go.
+        <View className="min-h-40 justify-end gap-3">
+          {state.locked && <Unlock state={state} />}
+        </View>
+      }
     >
       <StatusBar style="auto" />
     </Notice>

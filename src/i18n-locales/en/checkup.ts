@@ -1,6 +1,6 @@
 export default {
   label: 'Check my capsules',
-  hint: 'Verifies everything stored, without opening it',
+  hint: 'Looks for damage, and opens nothing',
   checking: 'Checking your capsules',
   sound: 'Nothing is damaged',
   allRead: 'Everything decrypts exactly as you sealed it. Nothing was opened.',

@@ -8,7 +8,7 @@ export default {
     text: 'This phone’s secure storage did not answer. Nothing has been changed.\n\nTry again. If it keeps happening, restart the phone. Do not delete the app, which would delete your capsules too.'
   },
   keyLost: {
-    title: 'The key to your capsules is gone',
+    title: 'This phone lost your key',
     text: 'This can happen after a phone is reset or replaced. Without that key your data cannot be decrypted, by you or anyone else.\n\nAn Amberpost backup and its passphrase will bring your capsules back.'
   },
   unreadable: {

@@ -2,7 +2,7 @@ import type en from '../en/checkup';
 
 export default {
   label: 'Comprobar mis cápsulas',
-  hint: 'Verifica todo lo guardado, sin abrirlo',
+  hint: 'Busca daños sin abrir nada',
   checking: 'Comprobando tus cápsulas',
   sound: 'No hay nada dañado',
   allRead: 'Todo se descifra tal como lo sellaste. No se abrió nada.',

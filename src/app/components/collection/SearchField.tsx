@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { Icon, IconButton, useTheme } from '~/common/ui';
+import { useLock } from '../../hooks/useLock';
 
 export default function SearchField({
   value,
@@ -14,6 +15,7 @@ export default function SearchField({
 }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { locked } = useLock();
   return (
     <View className="w-full max-w-content self-center px-4 pb-1">
       <View className="justify-center">
@@ -29,6 +31,7 @@ export default function SearchField({
           autoCorrect={false}
           importantForAutofill="no"
           enterKeyHint="search"
+          readOnly={locked}
           value={value}
           onChangeText={onChange}
           onFocus={onFocus}
