@@ -1,6 +1,6 @@
 // Writes the story: the letters, projects and predictions that belong together.
 import { addHours, addYears, endOfDay, startOfHour } from 'date-fns';
-import { sourceOf } from '~/app/lib/bytes/streams';
+import { fromStart, rangeOf } from '~/app/lib/bytes/ranges';
 import { toCapsuleRow } from '~/app/lib/capsules/capsules';
 import type { Journal } from '~/app/lib/journal/journal';
 import type { Db } from '~/app/lib/storage/database';
@@ -47,7 +47,7 @@ async function sealBytes(
   bytes: Uint8Array
 ): Promise<Pick<SealedFile, 'id' | 'file' | 'bytes'>> {
   const id = journal.services.ciphers.randomId();
-  const source = sourceOf(bytes);
+  const source = fromStart(rangeOf(bytes));
   return {
     id,
     ...(await writeSealedFile(journal, { table, id }, source, async () => {}))

@@ -1,6 +1,7 @@
 import { createDecipheriv, randomBytes } from 'node:crypto';
 import fc from 'fast-check';
-import { collect, pipe, sourceOf } from '~/app/lib/bytes/streams';
+import { fromStart, rangeOf } from '~/app/lib/bytes/ranges';
+import { collect, pipe } from '~/app/lib/bytes/streams';
 import { seal, unseal } from '~/app/lib/codec/codec';
 import { createPhone } from '../support/phone';
 
@@ -14,19 +15,29 @@ const envelope = {
 };
 
 const inPieces = (bytes, most = Infinity) => {
-  const source = sourceOf(bytes);
-  return { read: length => source.read(Math.min(length, most)) };
+  const { size, read } = rangeOf(bytes);
+  return {
+    size,
+    read: (offset, length) => read(offset, Math.min(length, most))
+  };
 };
 const sealed = async (plain, most) =>
   Buffer.from(
     await collect(output =>
-      seal(envelope, output, sink => pipe(inPieces(plain, most), sink))
+      seal(envelope, output, sink =>
+        pipe(fromStart(inPieces(plain, most)), sink)
+      )
     )
   );
 const opened = async (bytes, { most, ...changes } = {}) =>
   Buffer.from(
-    await collect(output =>
-      pipe(unseal({ ...envelope, ...changes }, inPieces(bytes, most)), output)
+    await collect(async output =>
+      pipe(
+        fromStart(
+          await unseal({ ...envelope, ...changes }, inPieces(bytes, most))
+        ),
+        output
+      )
     )
   );
 const chunksOf = bytes =>

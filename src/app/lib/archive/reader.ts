@@ -3,7 +3,7 @@
 import type { z } from 'zod';
 import { type ByteRange, fromStart, partOf, readPart } from '../bytes/ranges';
 import { type ByteSource, nowhere, pipe } from '../bytes/streams';
-import { unsealRange } from '../codec/codec';
+import { unseal } from '../codec/codec';
 import { Failure, failureCode } from '../failure';
 import type { Step } from '../job';
 import type { Ciphers } from '../services/ciphers';
@@ -78,7 +78,7 @@ export async function openArchive(
   key: Uint8Array
 ): Promise<Archive> {
   const context = await readHeader(payload);
-  const { size, read } = await unsealRange(
+  const { size, read } = await unseal(
     { ciphers, key, context },
     partOf(payload, context.length)
   ).catch(blamePassphraseOrFile);

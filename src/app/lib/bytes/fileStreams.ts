@@ -1,6 +1,6 @@
 import { Failure } from '../failure';
 import type { Files } from '../services/files';
-import { fromStart } from './ranges';
+import { type ByteRange, fromStart } from './ranges';
 import { type ByteSink, type ByteSource, CHUNK_BYTES } from './streams';
 
 /** Throws `noSpace` when the system knows that `bytes` will not fit. */
@@ -13,18 +13,24 @@ export async function requireSpace(files: Files, bytes: number): Promise<void> {
 export const removeQuietly = (files: Files, uri: string): Promise<void> =>
   files.remove(uri).catch(() => {});
 
-export async function readFile<T>(
+export async function openFile<T>(
   files: Files,
   uri: string,
-  consume: (source: ByteSource) => Promise<T>
+  consume: (file: ByteRange) => Promise<T>
 ): Promise<T> {
   const reader = await files.open(uri);
   try {
-    return await consume(fromStart(reader));
+    return await consume(reader);
   } finally {
     await reader.close();
   }
 }
+
+export const readFile = <T>(
+  files: Files,
+  uri: string,
+  consume: (source: ByteSource) => Promise<T>
+): Promise<T> => openFile(files, uri, file => consume(fromStart(file)));
 
 /** Writes a new file whole, or leaves none. */
 export async function writeFile<T>(

@@ -7,6 +7,11 @@ export interface ByteRange {
   read(offset: number, length: number): Promise<Uint8Array>;
 }
 
+export const rangeOf = (bytes: Uint8Array): ByteRange => ({
+  size: bytes.length,
+  read: async (offset, length) => bytes.subarray(offset, offset + length)
+});
+
 /** A part of `range`, cut short where that ends. */
 export function partOf(
   range: ByteRange,
@@ -23,8 +28,8 @@ export function partOf(
   };
 }
 
-export function fromStart(range: ByteRange): ByteSource {
-  let offset = 0;
+export function fromStart(range: ByteRange, start = 0): ByteSource {
+  let offset = start;
   return {
     async read(length) {
       const bytes = await range.read(offset, length);
@@ -40,4 +45,4 @@ export const readPart = (
   start: number,
   length: number
 ): Promise<Uint8Array> =>
-  readUpTo(fromStart(partOf(range, start, length)), length);
+  readUpTo(fromStart(range, start), Math.min(length, range.size - start));

@@ -38,11 +38,6 @@ export function concat(parts: Uint8Array[], reusable = NO_BYTES): Uint8Array {
   return whole;
 }
 
-export function sourceOf(bytes: Uint8Array): ByteSource {
-  let offset = 0;
-  return { read: async length => bytes.subarray(offset, (offset += length)) };
-}
-
 /** Exactly `length` bytes, unless the source ends first. */
 export async function readUpTo(
   source: ByteSource,

@@ -1,13 +1,6 @@
 // The one codec, from a title to a whole backup. docs/format.md specifies it.
 import { type ByteRange, readPart } from '../bytes/ranges';
-import {
-  type ByteSink,
-  type ByteSource,
-  CHUNK_BYTES,
-  concat,
-  NO_BYTES,
-  readUpTo
-} from '../bytes/streams';
+import { type ByteSink, CHUNK_BYTES, concat, NO_BYTES } from '../bytes/streams';
 import { Failure } from '../failure';
 import type { Ciphers, GcmParams } from '../services/ciphers';
 
@@ -104,46 +97,10 @@ async function openChunk(
 
 /**
  * The plaintext of `input`. Each byte is verified before it is handed out, and
- * the whole is sound only once the end is reached. Reads throw `damaged`.
+ * reads throw `damaged`. The whole is sound only once all of it was read, and
+ * `size` is proven only by reading the last byte.
  */
-export function unseal(envelope: Envelope, input: ByteSource): ByteSource {
-  let iv = NO_BYTES;
-  let ahead = NO_BYTES;
-  let plain = NO_BYTES;
-  let index = 0;
-  let ended = false;
-
-  const openNextChunk = async (): Promise<Uint8Array> => {
-    if (index === 0) {
-      iv = await readUpTo(input, IV_BYTES);
-      ahead = await readUpTo(input, SEALED_CHUNK_BYTES);
-    }
-    const chunk = ahead;
-    ahead =
-      chunk.length === SEALED_CHUNK_BYTES
-        ? await readUpTo(input, SEALED_CHUNK_BYTES)
-        : NO_BYTES;
-    const last = ahead.length === 0;
-    const opened = await openChunk(envelope, iv, index++, last, chunk);
-    ended = last;
-    return opened;
-  };
-
-  return {
-    async read(length) {
-      if (plain.length === 0 && !ended) plain = await openNextChunk();
-      const part = plain.subarray(0, length);
-      plain = plain.subarray(part.length);
-      return part;
-    }
-  };
-}
-
-/**
- * Like `unseal`, for reading in any order. Only the chunks that are read get
- * verified, and `size` is proven only by reading the last byte.
- */
-export async function unsealRange(
+export async function unseal(
   envelope: Envelope,
   input: ByteRange
 ): Promise<ByteRange> {

@@ -1,4 +1,5 @@
-import { collect, pipe, sourceOf, utf8 } from '../bytes/streams';
+import { rangeOf, readPart } from '../bytes/ranges';
+import { collect, utf8 } from '../bytes/streams';
 import { type Envelope, seal, unseal } from '../codec/codec';
 import type { Journal } from '../journal/journal';
 
@@ -34,8 +35,7 @@ export async function unsealField<Value = string>(
   place: Place,
   sealed: Uint8Array
 ): Promise<Value> {
-  const plain = await collect(output =>
-    pipe(unseal(envelopeFor(journal, place), sourceOf(sealed)), output)
-  );
-  return JSON.parse(journal.services.ciphers.decodeText(plain));
+  const plain = await unseal(envelopeFor(journal, place), rangeOf(sealed));
+  const json = await readPart(plain, 0, plain.size);
+  return JSON.parse(journal.services.ciphers.decodeText(json));
 }

@@ -1,5 +1,6 @@
 import { inArray } from 'drizzle-orm';
-import { readFile, removeQuietly, writeFile } from '../bytes/fileStreams';
+import { openFile, removeQuietly, writeFile } from '../bytes/fileStreams';
+import { fromStart } from '../bytes/ranges';
 import {
   type ByteSink,
   type ByteSource,
@@ -64,7 +65,9 @@ export async function openSealedFile<T>(
   const uri = `${journal.mediaFolder}/${file}`;
   if ((await files.size(uri)) === null) throw new Failure('damaged');
   const envelope = envelopeFor(journal, `${table}/${id}/file`);
-  return readFile(files, uri, input => consume(unseal(envelope, input)));
+  return openFile(files, uri, async input =>
+    consume(fromStart(await unseal(envelope, input)))
+  );
 }
 
 /** Decrypts into `sink`. A missing or altered file throws `damaged`. */
