@@ -53,6 +53,15 @@ export const voicePlayer: VoicePlayer = {
   load(displayUri, onStatus) {
     const audio = new Audio(displayUri);
     let released = false;
+    audio.addEventListener('error', () => {
+      if (released) return;
+      onStatus({
+        playing: false,
+        seconds: 0,
+        durationSec: null,
+        unplayable: true
+      });
+    });
     const measured = measureDuration(audio).then(durationSec => {
       const report = (): void => {
         if (released) return;

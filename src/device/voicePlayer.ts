@@ -52,7 +52,10 @@ export const voicePlayer: VoicePlayer = {
     const handleUpdate = (update: AudioStatus): void => {
       const durationSec =
         update.duration > 0 ? update.duration : status.durationSec;
-      if (update.didJustFinish) {
+      if (update.error) {
+        unload();
+        onStatus({ ...status, playing: false, unplayable: true });
+      } else if (update.didJustFinish) {
         unload();
         report({ playing: false, seconds: update.duration, durationSec });
       } else if (update.playing) {

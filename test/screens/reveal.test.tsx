@@ -24,6 +24,7 @@ async function reveal(kinds, prepare = async () => {}) {
     players.push({
       play: () => report(true),
       pause: () => report(false),
+      fail: () => onStatus({ playing: false, seconds: 0, unplayable: true }),
       seek: jest.fn(),
       release: jest.fn()
     });
@@ -109,6 +110,16 @@ test('a damaged letter is named and stays unopened, and its attachments play', a
   await press('Play: Video');
   await screen.findByLabelText('Video');
   expect((await findCapsule(journal, id)).openedAt).toBeNull();
+});
+
+test('a voice note that the phone cannot decode says so', async () => {
+  const { players } = await reveal(['audio']);
+  await press('Play: Voice note');
+  await screen.findByRole('button', { name: 'Pause: Voice note' });
+  act(() => players[0].fail());
+  expect(
+    screen.getByText(/This phone cannot play “Voice note”/)
+  ).toBeOnTheScreen();
 });
 
 test('one thing plays at a time, and nothing resumes by itself', async () => {

@@ -27,7 +27,8 @@ export default function VoiceNote({
   const format = useFormat();
   const { voicePlayer } = useServices();
   const playback = useRef<Playback>(null);
-  const [{ playing, seconds, durationSec }, setStatus] = useState(AT_REST);
+  const [{ playing, seconds, durationSec, unplayable }, setStatus] =
+    useState(AT_REST);
   const name = given ?? t('media.audio');
   const total = durationSec ?? attachment.durationSec ?? 0;
 
@@ -60,7 +61,7 @@ export default function VoiceNote({
       name={name}
       detail={`${format.duration(seconds)} / ${format.duration(total)}`}
       action={action}
-      failure={failure}
+      failure={unplayable ? 'unplayable' : failure}
     >
       <View className="flex-row items-center gap-5 pr-2">
         <IconButton

@@ -28,6 +28,8 @@ export interface PlaybackStatus {
   seconds: number;
   /** Null until the player knows it. */
   durationSec: number | null;
+  /** Set when the phone cannot decode the file. */
+  unplayable?: true;
 }
 
 export interface Playback {
