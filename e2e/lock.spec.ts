@@ -180,9 +180,10 @@ test('a video or voice note falls silent, and its plain copy goes', async ({
 }) => {
   await page.addInitScript(`window.played = [];
     const { play } = HTMLMediaElement.prototype;
-    HTMLMediaElement.prototype.play = function () {
-      played.push(Object.assign(this, { loop: true }));
-      return play.call(this);
+    HTMLMediaElement.prototype.play = async function () {
+      this.loop = true;
+      await play.call(this);
+      played.push(this);
     }`);
   const isPlaying = () => page.evaluate('played.some(media => !media.paused)');
   const plainCopies = async () =>
