@@ -18,7 +18,8 @@ const phone = (os, folders) => ({
 });
 
 module.exports = {
-  testTimeout: 120_000,
+  // With a cold cache, a test also waits for Babel to compile React Native.
+  testTimeout: 300_000,
   projects: [
     {
       displayName: 'logic',
