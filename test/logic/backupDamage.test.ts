@@ -1,6 +1,8 @@
 import fs from 'node:fs';
 import { createBackup } from '~/app/lib/backup/backup';
+import { listProjects, setProjectPhoto } from '~/app/lib/traveler/projects';
 import { openPhone } from '../support/archives';
+import { plainBytes } from '../support/phone';
 import {
   fileOf,
   frame,
@@ -64,6 +66,17 @@ test('a backup without the damage keeps all that is sound', async () => {
   // The same loss is not asked about twice.
   await next.restore(await next.backUp());
   expect(await next.contents()).toEqual(salvaged);
+});
+
+test('a project that lost its before photo is listed, and takes a new one', async () => {
+  await phone.restore(await phone.backUp({ leaveOut: damage }));
+  const [project] = await listProjects(journal);
+  expect(project).toMatchObject({ title: 'Kitchen', after: { id: idOf(7) } });
+  await expect(plainBytes(journal, project.before)).rejects.toThrow('damaged');
+
+  await setProjectPhoto(journal, project.id, 'before', phone.pick());
+  const [mended] = await listProjects(journal);
+  expect(await plainBytes(journal, mended.before)).toHaveLength(2000);
 });
 
 test('a sound copy beats a stand-in, whichever comes first', async () => {

@@ -74,7 +74,7 @@ test('every damaged part is named, and a prediction has no words', async () => {
   expect(checkup.draftDamage).toEqual(['body', 'audio']);
 });
 
-test('a text that a backup left out stays damaged until a sound one is merged', async () => {
+test('a part that a backup left out stays damaged until a sound one is merged', async () => {
   const phone = await fullPhone();
   const sound = await phone.backUp();
   await phone.harm();
@@ -82,7 +82,7 @@ test('a text that a backup left out stays damaged until a sound one is merged', 
   await phone.restore(await phone.backUp({ leaveOut: damage }));
   expect(
     named(await checkEverything(phone.journal)).map(row => row[2])
-  ).toEqual(['body', 'title', 'statement']);
+  ).toEqual(['body', 'title', 'statement', 'before']);
   await phone.restore(sound, 'merge');
   expect(named(await checkEverything(phone.journal))).toEqual([]);
 });

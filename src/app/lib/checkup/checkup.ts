@@ -15,6 +15,7 @@ import type { Journal } from '../journal/journal';
 import { type Place, unsealField } from '../storage/fields';
 import { capsules, predictions, projects } from '../storage/schema';
 import { isFileSound } from '../storage/sealedFiles';
+import { listProjectsLackingBefore } from '../traveler/projects';
 
 export interface Checkup {
   checked: RecordCounts & { files: number };
@@ -94,6 +95,9 @@ export const checkEverything = (
       if (!(await isFileSound(journal, file, step))) {
         damaged.push(damagedFile(file));
       }
+    }
+    for (const { before } of await listProjectsLackingBefore(journal)) {
+      damaged.push(damagedFile({ ...before, frame: 'projectPhoto' }));
     }
     return {
       checked: { ...records, files: files.length },

@@ -41,12 +41,27 @@ const photoIs = (projectId: string, role: PhotoRole): SQL | undefined =>
 const befores = alias(projectPhotos, 'befores');
 const afters = alias(projectPhotos, 'afters');
 
+/** Stands for a photo that a backup left out. It has no file, so it is damaged. */
+const lostBefore = (
+  { id, createdAt }: ProjectRow,
+  after: PhotoRow | null
+): PhotoRow => ({
+  id,
+  projectId: id,
+  role: 'before',
+  addedAt: Math.min(createdAt, after?.addedAt ?? createdAt),
+  mime: '',
+  bytes: 0,
+  adjustment: null,
+  file: 'lost'
+});
+
 async function readProjects(journal: Journal, where?: SQL): Promise<Project[]> {
   const rows = await journal.read(db =>
     db
       .select()
       .from(projects)
-      .innerJoin(
+      .leftJoin(
         befores,
         and(eq(befores.projectId, projects.id), eq(befores.role, 'before'))
       )
@@ -67,7 +82,10 @@ async function readProjects(journal: Journal, where?: SQL): Promise<Project[]> {
     rows,
     async ({ projects: row, ...photos }) => ({
       ...row,
-      before: { ...photos.befores, table: 'projectPhotos' },
+      before: {
+        ...(photos.befores ?? lostBefore(row, photos.afters)),
+        table: 'projectPhotos'
+      },
       after: photos.afters && { ...photos.afters, table: 'projectPhotos' },
       title: await unlessDamaged(
         unsealField(journal, `projects/${row.id}/title`, row.title)
@@ -89,6 +107,11 @@ export const listDueProjects = (
     journal,
     and(isNull(afters.id), lte(projects.targetDate, today))
   );
+
+/** Those that were restored without their before photo. */
+export const listProjectsLackingBefore = (
+  journal: Journal
+): Promise<Project[]> => readProjects(journal, isNull(befores.id));
 
 /** Null when it was deleted. */
 export async function findProject(
