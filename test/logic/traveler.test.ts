@@ -20,6 +20,7 @@ import {
   plainBytes,
   START
 } from '../support/phone';
+import { setClock } from '../support/stock';
 
 const FIELDS = {
   title: 'The lemon tree',
@@ -140,6 +141,7 @@ describe('photos', () => {
   it('can be dated back, but not ahead or out of order', async () => {
     for (const [role, days, code] of [
       ['after', 21, 'dayInFuture'],
+      ['before', 3_000_000, 'dayInFuture'],
       ['after', -1, 'daysOutOfOrder'],
       ['before', 11, 'daysOutOfOrder']
     ]) {
@@ -200,6 +202,17 @@ it('reminds at 09:00 on the target date, until the project is complete', async (
   expect(await pending()).toEqual([alertAt('2030-12-24T09:00')]);
   await setPhoto(id, 'after');
   expect(await pending()).toEqual([]);
+});
+
+it('drops the old reminder when the date moves to an hour already past', async () => {
+  await phone.services.notifier.requestPermission();
+  const reschedule = createRescheduler(journal, { project: 'Photo time' });
+  const id = await start();
+  await reschedule();
+  setClock(phone, '2030-03-20T15:00');
+  await setTargetDate(journal, id, '2030-03-20');
+  await reschedule('changes');
+  expect(phone.handset.get().pendingAlerts).toEqual([]);
 });
 
 it.each([

@@ -25,7 +25,11 @@ async function applyPlan(
   texts: AlertTexts,
   armed: Armed
 ): Promise<void> {
-  const wanted = new Set([...upcoming, ...inFlight].map(alert => alert.id));
+  // One whose date has moved into the past still waits for its old time.
+  const arriving = inFlight.filter(
+    ({ id, fireAt }) => (armed.get(id) ?? fireAt) === fireAt
+  );
+  const wanted = new Set([...upcoming, ...arriving].map(alert => alert.id));
   if (daily) wanted.add(DAILY_ALERT_ID);
   const pending = await notifier.pendingIds().catch((): string[] => []);
   // One refused call must not keep the others from being made.

@@ -39,8 +39,8 @@ export const photoDayRule = (
   now: number,
   other: { role: PhotoRole; addedAt: number } | undefined
 ): z.ZodType<string, string> =>
-  z
-    .string()
+  z.iso
+    .date(because('dayInFuture'))
     .refine(day => day <= dayOf(now), because('dayInFuture'))
     .refine(day => {
       if (!other) return true;
