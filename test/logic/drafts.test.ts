@@ -231,6 +231,19 @@ describe('attaching', () => {
     expect(phone.filesIn('cache')).toEqual([]);
   });
 
+  test.each(['heic', 'heix', 'mif1'])(
+    'takes a HEIF photo of brand %s',
+    async brand => {
+      const photo = phone.pick(
+        'photo',
+        Buffer.from(`\0\0\0\x18ftyp${brand}\0\0\0\0`)
+      );
+      expect(await inspectMedia(phone.services.files, photo)).toMatchObject({
+        mime: 'image/heif'
+      });
+    }
+  );
+
   test('takes a video of exactly 500 MB', async () => {
     expect(
       await inspectMedia(phone.services.files, videoOf(500_000_000))

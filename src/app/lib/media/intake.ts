@@ -1,4 +1,4 @@
-import { filetypemime } from 'magic-bytes.js';
+import { filetypemime, register } from 'magic-bytes.js';
 import { readFile, removeQuietly, requireSpace } from '../bytes/fileStreams';
 import { readUpTo } from '../bytes/streams';
 import { Failure } from '../failure';
@@ -16,6 +16,14 @@ export const MAX_VIDEO_BYTES = 500_000_000;
 export const MAX_VOICE_SECONDS = 600;
 
 const SIGNATURE_BYTES = 64;
+
+// The library lacks the brand of 10-bit HEIF photos.
+register(
+  'heif',
+  [...'ftypheix'].map(letter => `0x${letter.charCodeAt(0).toString(16)}`),
+  { mime: 'image/heif', extension: 'heic' },
+  4
+);
 
 /** Measures a picked file, or refuses it without reading it through. */
 export async function inspectMedia(
