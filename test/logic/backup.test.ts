@@ -6,6 +6,7 @@ import { markBackupSaved, readBackupStatus } from '~/app/lib/backup/lastBackup';
 import { deleteCapsule } from '~/app/lib/capsules/capsules';
 import { attachToDraft, startDraft } from '~/app/lib/drafts/draft';
 import { updateSettings } from '~/app/lib/settings/settings';
+import { createProject, setProjectPhoto } from '~/app/lib/traveler/projects';
 import { cancelAt, digest, openPhone } from '../support/archives';
 import { DAY, letter, sealCapsule, START } from '../support/phone';
 import {
@@ -207,4 +208,17 @@ test('a backup counts only once it is saved, and from when it was made', async (
     lastBackupAt: START,
     since: { capsules: 1, projects: 0, predictions: 0 }
   });
+});
+
+test('a project counts as new again once it has a photo that the backup lacks', async () => {
+  const id = await createProject(
+    journal,
+    { title: 'Fig', type: 'plantGrowth', targetDate: '2031-01-01' },
+    phone.pick()
+  );
+  await markBackupSaved(journal, { createdAt: START });
+  phone.pass(DAY);
+  expect((await readBackupStatus(journal)).since.projects).toBe(0);
+  await setProjectPhoto(journal, id, 'after', phone.pick());
+  expect((await readBackupStatus(journal)).since.projects).toBe(1);
 });

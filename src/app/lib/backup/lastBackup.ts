@@ -1,9 +1,14 @@
-import { gt } from 'drizzle-orm';
+import { gt, inArray, or, type SQL } from 'drizzle-orm';
 import type { Summary } from '../archive/frames';
 import type { RecordCounts } from '../journal/contents';
 import type { Journal } from '../journal/journal';
 import { readSettings, updateSettings } from '../settings/settings';
-import { capsules, predictions, projects } from '../storage/schema';
+import {
+  capsules,
+  predictions,
+  projectPhotos,
+  projects
+} from '../storage/schema';
 
 export interface BackupStatus {
   lastBackupAt: number | null;
@@ -15,17 +20,27 @@ export const readBackupStatus = (journal: Journal): Promise<BackupStatus> =>
   journal.read(async db => {
     const { lastBackupAt } = await readSettings(db);
     const countSince = (
-      table: typeof capsules | typeof projects | typeof predictions
+      table: typeof capsules | typeof projects | typeof predictions,
+      changed?: SQL
     ): PromiseLike<number> =>
       db.$count(
         table,
-        lastBackupAt === null ? undefined : gt(table.createdAt, lastBackupAt)
+        lastBackupAt === null
+          ? undefined
+          : or(gt(table.createdAt, lastBackupAt), changed)
       );
+    const withNewPhoto = db
+      .select({ id: projectPhotos.projectId })
+      .from(projectPhotos)
+      .where(gt(projectPhotos.addedAt, lastBackupAt ?? 0));
     return {
       lastBackupAt,
       since: {
         capsules: await countSince(capsules),
-        projects: await countSince(projects),
+        projects: await countSince(
+          projects,
+          inArray(projects.id, withNewPhoto)
+        ),
         predictions: await countSince(predictions)
       }
     };
