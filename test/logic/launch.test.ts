@@ -147,7 +147,12 @@ describe('the database', () => {
     await (
       await whenCorrupt
     )(startOver);
-    expect(await findCapsule(await phone.open(), phone.id)).toBeNull();
+    const recovered = await phone.open();
+    expect(await findCapsule(recovered, phone.id)).toBeNull();
+    expect(await recovered.read(readSettings)).toMatchObject({
+      premium: true,
+      biometricLock: true
+    });
   });
 
   test('an index that has lost a row costs no file', async () => {

@@ -1,4 +1,5 @@
 import type { Services } from '../services';
+import { readSettings, updateSettings } from '../settings/settings';
 import { sweepPlainFiles } from '../storage/scratch';
 import { sweepFolder } from '../storage/sealedFiles';
 import { createJournal, type Journal } from './journal';
@@ -74,7 +75,15 @@ async function withStoredKey(
     return { status: 'keyLost', recover: withNewKey(services, number) };
   }
   const whenCorrupt = database.whenCorrupt.then((): Recover => async work => {
-    await withNewKey(services, number + 1)(work);
+    // The next shelf would start with the lock off, and without premium.
+    const kept = await database.read(readSettings).catch(() => null);
+    await withNewKey(
+      services,
+      number + 1
+    )(async next => {
+      if (kept) await updateSettings(next, kept);
+      await work(next);
+    });
     await database.close();
   });
   return { status: 'ready', journal, sweep, whenCorrupt };
