@@ -75,6 +75,16 @@ test('the first Seal stamps once, then asks for alerts and schedules one', async
   expect(ask).toHaveBeenCalledTimes(1);
 });
 
+test('Seal asks for alerts again once the system has forgotten the answer', async () => {
+  const phone = createPhone({ os: 'ios' });
+  await updateSettings(await compose(phone), { alertsOffered: true });
+  await press('Seal');
+  await heading('Timeline');
+  await waitFor(() =>
+    expect(phone.handset.get().pendingAlerts).toHaveLength(1)
+  );
+});
+
 test('a ritual’s prompt is no content, and a draft is replaced only by consent', async () => {
   renderApp(createPhone());
   await press('Create', 'tab');

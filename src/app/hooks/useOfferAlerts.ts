@@ -9,8 +9,10 @@ export function useOfferAlerts(): (journal: Journal) => Promise<void> {
   const { t } = useTranslation();
   const confirm = useConfirm();
   return async journal => {
-    if ((await journal.read(readSettings)).alertsOffered) return;
-    const { system } = journal.services;
+    const { notifier, system } = journal.services;
+    const { alertsOffered } = await journal.read(readSettings);
+    // A new phone, or one that hibernated the app, has forgotten the answer.
+    if (alertsOffered && (await notifier.permission()) !== 'undecided') return;
     const wantsExactAlarms =
       (await askForAlerts(journal)) === 'granted' &&
       system.os === 'android' &&
