@@ -15,13 +15,22 @@ const Labelled = ({ label, ...props }) => (
 );
 
 /** Starts the whole app on a test phone. */
-export const renderApp = (phone, views = {}) =>
-  render(
-    <App
-      services={phone.services}
-      views={{ DateTimePicker: Labelled, Video: Labelled, ...views }}
-    />
-  );
+export function renderApp(phone, views = {}) {
+  const handed = {
+    // As in an entry point, each start has a `services` of its own.
+    services: { ...phone.services },
+    views: { DateTimePicker: Labelled, Video: Labelled, ...views }
+  };
+  const rendered = render(<App {...handed} />);
+  return {
+    ...rendered,
+    /** Mounts it anew in the running JavaScript, as Android can. */
+    rebuild() {
+      rendered.unmount();
+      render(<App {...handed} />);
+    }
+  };
+}
 
 /** Waits for a control and presses it. */
 export const press = async (name, role = 'button') =>

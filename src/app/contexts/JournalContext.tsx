@@ -10,6 +10,7 @@ import { useServices } from '../hooks/useServices';
 import type { FailureCode } from '../lib/failure';
 import type { Journal } from '../lib/journal/journal';
 import { type Launch, launch, type Recover } from '../lib/journal/launch';
+import type { Services } from '../lib/services';
 
 /** Why the journal is not open. */
 export type Trouble =
@@ -18,6 +19,16 @@ export type Trouble =
   | { status: 'partlyUnreadable'; recover: Recover; carryOn: () => void };
 
 export const JournalContext = createContext<Journal | null>(null);
+
+// Android can rebuild its activity, and so mount the app again, while a job
+// runs on. A second launch would sweep the files that the job is writing.
+const opened = new WeakMap<Services, Launch>();
+
+async function launchOrRejoin(services: Services): Promise<Launch> {
+  const result = opened.get(services) ?? (await launch(services));
+  if (result.status === 'ready') opened.set(services, result);
+  return result;
+}
 
 /** Opens the journal once. To launch again, give it a new `key`. */
 export function JournalProvider({
@@ -29,7 +40,7 @@ export function JournalProvider({
 }): ReactNode {
   const services = useServices();
   const { data: result, failure } = useLoaded(
-    useCallback(() => launch(services), [services])
+    useCallback(() => launchOrRejoin(services), [services])
   );
   const [corruption, setCorruption] = useState<Trouble | null>(null);
   useEffect(() => {
@@ -38,11 +49,11 @@ export function JournalProvider({
     void result.whenCorrupt.then(recover =>
       setCorruption({
         status: 'partlyUnreadable',
-        recover,
+        recover: work => recover(work).then(() => void opened.delete(services)),
         carryOn: () => setCorruption(null)
       })
     );
-  }, [result]);
+  }, [result, services]);
 
   if (failure) return renderTrouble({ status: 'failed', failure });
   if (!result) return null;
