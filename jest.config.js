@@ -42,6 +42,6 @@ module.exports = {
       transformIgnorePatterns: ['/node_modules/(?!mime/|unzipit/)']
     },
     phone('ios', ['device', 'screens']),
-    phone('android', ['device'])
+    phone('android', ['device', 'android'])
   ]
 };
