@@ -64,7 +64,7 @@ test('acceptance 7: a wrong passphrase shows an error and changes nothing', asyn
 
   await unlock(phone, 'Test a backup', backup, `${PASSPHRASE} `);
   await expect(
-    page.getByRole('dialog', { name: 'The file is sound' })
+    page.getByRole('dialog', { name: 'The file is intact' })
   ).toBeVisible();
   await button(phone, 'Got it').click();
 

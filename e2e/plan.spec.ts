@@ -41,7 +41,7 @@ test('acceptance 4: at 20 free capsules, Seal opens Paywall and saves nothing', 
 
   await phone.set({ store: 'cancels' });
   await page.getByRole('button', { name: 'Buy' }).click();
-  await expect(page.getByText('Purchase cancelled')).toBeVisible();
+  await expect(page.getByText('Purchase canceled')).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
   await expectLetterInForm(phone);
   await phone.relaunch();

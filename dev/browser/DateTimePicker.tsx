@@ -8,6 +8,7 @@ export default function DateTimePicker({
   mode,
   label,
   value,
+  text,
   minimumDate,
   onChange
 }: DateTimePickerProps): ReactElement {
@@ -15,11 +16,11 @@ export default function DateTimePicker({
   const [halfTyped, setHalfTyped] = useState<string | null>(null);
   const pattern = PATTERNS[mode];
 
-  const handleText = (text: string): void => {
-    const typed = parse(text, pattern, value);
+  const handleText = (entry: string): void => {
+    const typed = parse(entry, pattern, value);
     const year = typed.getFullYear();
     const isWhole = isValid(typed) && year >= 1000;
-    setHalfTyped(isWhole ? null : text);
+    setHalfTyped(isWhole ? null : entry);
     if (!isWhole) return;
     onChange(
       mode === 'time'
@@ -29,17 +30,18 @@ export default function DateTimePicker({
   };
 
   return (
-    <input
-      className="dev-picker"
-      type={mode}
-      aria-label={label}
-      value={halfTyped ?? format(value, pattern)}
-      {...(mode === 'date' && {
-        min: minimumDate && format(minimumDate, pattern),
-        max: '9999-12-31'
-      })}
-      onChange={event => handleText(event.target.value)}
-      onBlur={() => setHalfTyped(null)}
-    />
+    <span className="dev-picker" data-text={text}>
+      <input
+        type={mode}
+        aria-label={label}
+        value={halfTyped ?? format(value, pattern)}
+        {...(mode === 'date' && {
+          min: minimumDate && format(minimumDate, pattern),
+          max: '9999-12-31'
+        })}
+        onChange={event => handleText(event.target.value)}
+        onBlur={() => setHalfTyped(null)}
+      />
+    </span>
   );
 }

@@ -1,4 +1,5 @@
 import type { Services } from '~/app/lib/services';
+import { MAX_TITLE_SCALE } from '~/common/components/Text';
 import { passTime } from '../handset/clock';
 import { createHandset, type Handset } from '../handset/handset';
 import { tapAlert } from '../handset/notifier';
@@ -37,7 +38,12 @@ export function restoreHandset(): Handset {
     const state = handset.get();
     localStorage.setItem(HANDSET_KEY, JSON.stringify(state));
     // The app sizes its text, and nothing else, in rem.
-    document.documentElement.style.fontSize = `${100 * state.textScale}%`;
+    const { style } = document.documentElement;
+    style.fontSize = `${100 * state.textScale}%`;
+    style.setProperty(
+      '--title-zoom',
+      `${Math.min(1, MAX_TITLE_SCALE / state.textScale)}`
+    );
   });
   handset.set({});
   // Real time passes too, and listeners deliver the alerts that fall due.

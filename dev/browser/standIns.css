@@ -21,6 +21,11 @@
   }
 }
 
+/* On a phone, `maxFontSizeMultiplier` limits how far titles grow. */
+.font-title {
+  zoom: var(--title-zoom);
+}
+
 /* On a phone, a multiline input grows with its text. */
 textarea {
   field-sizing: content;
@@ -46,18 +51,45 @@ textarea {
   transform: scaleX(-1);
 }
 
+/* Like a phone's, it reads as a date in words until it is being changed. */
 .dev-picker {
+  position: relative;
   box-sizing: border-box;
-  min-width: 44px;
+  align-content: center;
   max-width: 100%;
   min-height: 44px;
-  padding: 0 10px;
-  border: 0;
+  padding: 0 12px;
   border-radius: 8px;
   background: var(--dev-fill);
   color: var(--dev-text);
-  font-family: system-ui, sans-serif;
-  font-size: 1rem;
+  font:
+    1rem -apple-system,
+    'Segoe UI',
+    Roboto,
+    sans-serif;
+}
+
+.dev-picker::before {
+  content: attr(data-text) / '';
+}
+
+.dev-picker input {
+  position: absolute;
+  inset: 0 0 0 auto;
+  box-sizing: border-box;
+  width: 100%;
+  padding: inherit;
+  border: 0;
+  border-radius: inherit;
+  background: inherit;
+  color: inherit;
+  font: inherit;
+  opacity: 0;
+}
+
+.dev-picker:focus-within input {
+  min-width: max-content;
+  opacity: 1;
 }
 
 .dev-prompt {

@@ -23,6 +23,7 @@ export { default as ProgressRing } from './components/ProgressRing';
 export { LinkRow, Row, RowGroup, SwitchRow } from './components/Rows';
 export { default as Screen } from './components/Screen';
 export { default as ScrollBody } from './components/ScrollBody';
+export { default as SectionTitle } from './components/SectionTitle';
 export { default as Sheet } from './components/Sheet';
 export { default as Skeleton } from './components/Skeleton';
 export { default as TabBar } from './components/TabBar';

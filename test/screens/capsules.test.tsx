@@ -29,7 +29,7 @@ const expectTitles = titles =>
 
 test('with no capsules, both tabs lead to Create', async () => {
   await showTab('Capsules', []);
-  await press('Create your first capsule');
+  await press('Create a capsule');
   await heading('Create');
   await press('Dashboard', 'tab');
   await screen.findByLabelText('Current streak: 0 days');

@@ -138,7 +138,7 @@ test('carrying on after a crash starts locked, on the same connection', async ()
   await open(phone, /^Settings/);
   await heading('Something went wrong');
   expect(screen.queryByText(/Private words/)).toBeNull();
-  await press('Carry on');
+  await press('Continue');
   await heading(LOCKED);
   await phone.unlock();
   await screen.findByRole('button', { name: /^To me, later/ });

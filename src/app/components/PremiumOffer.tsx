@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, ColorCard, Icon, type Look, Text } from '~/common/ui';
 import { PAYWALL } from '../screens';
+import { FEATURE_LOOKS } from './featureLooks';
 
 /** Shows what a premium feature is, before the Paywall asks for money. */
 export default function PremiumOffer({
@@ -31,7 +32,7 @@ export default function PremiumOffer({
         ))}
       </Card>
       <Button
-        icon="crown-outline"
+        icon={FEATURE_LOOKS.premium.icon}
         label={t('common.getPremium')}
         onPress={() => navigation.navigate(PAYWALL)}
       />

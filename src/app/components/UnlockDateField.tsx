@@ -51,10 +51,11 @@ export default function UnlockDateField({
       <ChipGroup label={t('create.unlock.presetsLabel')}>
         {PRESETS.map(preset => {
           const instant = presetAfter(presetsFrom ?? now, preset);
+          const wait = t(`create.unlock.presets.${preset}`);
           return (
             <Chip
               key={preset}
-              label={t(`create.unlock.presets.${preset}`)}
+              label={presetsFrom === undefined ? wait : `+${wait}`}
               selected={dayOf(instant) === dayOf(value)}
               onPress={() => handlePick(instant)}
             />

@@ -8,10 +8,9 @@ import {
   ScrollBody,
   useNotice
 } from '~/common/ui';
-import BackupStatusCard, {
-  BACKUP_LOOK
-} from '../components/backup/BackupStatusCard';
+import BackupStatusCard from '../components/backup/BackupStatusCard';
 import FileSummary from '../components/backup/FileSummary';
+import { FEATURE_LOOKS } from '../components/featureLooks';
 import Pending from '../components/Pending';
 import PremiumOffer from '../components/PremiumOffer';
 import { useAttempt } from '../hooks/useAttempt';
@@ -88,8 +87,7 @@ export default function BackupScreen(): ReactElement {
             </>
           ) : (
             <PremiumOffer
-              {...BACKUP_LOOK}
-              title={t('backup.title')}
+              {...FEATURE_LOOKS.backup}
               {...t('backup.offer', { returnObjects: true })}
             />
           )}

@@ -29,7 +29,8 @@ export default function CapsulesScreen(): ReactElement {
             hint={t('capsules.empty.hint')}
           >
             <Button
-              label={t('capsules.empty.create')}
+              icon="feather"
+              label={t('timeline.create')}
               onPress={() => navigation.navigate(HOME, { screen: CREATE })}
             />
           </EmptyState>

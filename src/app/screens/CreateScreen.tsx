@@ -13,6 +13,7 @@ import {
   IconBadge,
   Screen,
   ScrollBody,
+  SectionTitle,
   Text,
   Touchable
 } from '~/common/ui';
@@ -48,12 +49,12 @@ export default function CreateScreen(): ReactElement {
             <Icon name="chevron-right" tone="hint" />
           </Card>
         </Touchable>
-        <Text variant="label" tone="muted" level={2} className="pt-2">
-          {t('create.rituals')}
-        </Text>
-        {(Object.keys(TEMPLATES) as TemplateId[]).map(id => (
-          <RitualCard key={id} id={id} />
-        ))}
+        <SectionTitle>{t('create.rituals')}</SectionTitle>
+        <View className="flex-row flex-wrap gap-3">
+          {(Object.keys(TEMPLATES) as TemplateId[]).map(id => (
+            <RitualCard key={id} id={id} />
+          ))}
+        </View>
       </ScrollBody>
     </Screen>
   );

@@ -2,7 +2,14 @@ import { getDate, isSameDay, startOfMinute } from 'date-fns';
 import { type ReactElement, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Icon, Screen, ScrollBody, Text } from '~/common/ui';
+import {
+  Card,
+  Icon,
+  Screen,
+  ScrollBody,
+  SectionTitle,
+  Text
+} from '~/common/ui';
 import CapsuleRow from '../components/CapsuleRow';
 import BarChart from '../components/dashboard/BarChart';
 import StreakCard from '../components/dashboard/StreakCard';
@@ -60,9 +67,7 @@ function DashboardBody(): ReactElement {
         }
       />
       <View className="gap-3">
-        <Text variant="label" tone="muted" level={2} className="px-4 pt-2">
-          {t('dashboard.next')}
-        </Text>
+        <SectionTitle>{t('dashboard.next')}</SectionTitle>
         {data.nextUnlocks.map(capsule => (
           <CapsuleRow key={capsule.id} capsule={capsule} />
         ))}

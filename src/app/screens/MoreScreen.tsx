@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LinkRow, RowGroup, Screen, ScrollBody, Text } from '~/common/ui';
+import { FEATURE_LOOKS } from '../components/featureLooks';
 import WaxSeal from '../components/WaxSeal';
 import { useJournal } from '../hooks/useJournal';
 import { useRecords } from '../hooks/useRecords';
@@ -33,14 +34,14 @@ export default function MoreScreen(): ReactElement {
       <ScrollBody>
         <RowGroup title={t('more.lookAhead')}>
           <LinkRow
-            icon="compare"
+            icon={FEATURE_LOOKS.traveler.icon}
             label={t('traveler.title')}
             hint={t('more.travelerHint')}
             value={mark}
             onPress={() => navigate(TRAVELER)}
           />
           <LinkRow
-            icon="crystal-ball"
+            icon={FEATURE_LOOKS.predictions.icon}
             label={t('predictions.title')}
             hint={t('more.predictionsHint')}
             value={mark}
@@ -54,7 +55,7 @@ export default function MoreScreen(): ReactElement {
             onPress={() => navigate(SETTINGS)}
           />
           <LinkRow
-            icon="backup-restore"
+            icon={FEATURE_LOOKS.backup.icon}
             label={t('backup.title')}
             value={mark}
             onPress={() => navigate(BACKUP)}
@@ -67,7 +68,7 @@ export default function MoreScreen(): ReactElement {
         </RowGroup>
         <RowGroup title={t('more.app')}>
           <LinkRow
-            icon="crown-outline"
+            icon={FEATURE_LOOKS.premium.icon}
             label={t('paywall.title')}
             value={
               premium
@@ -81,7 +82,7 @@ export default function MoreScreen(): ReactElement {
             onPress={() => navigate(PAYWALL)}
           />
           <LinkRow
-            icon="shield-lock-outline"
+            icon={FEATURE_LOOKS.privacy.icon}
             label={t('privacy.title')}
             onPress={() => navigate(PRIVACY)}
           />

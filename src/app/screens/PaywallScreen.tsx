@@ -13,6 +13,7 @@ import {
   Tag,
   Text
 } from '~/common/ui';
+import { FEATURE_LOOKS } from '../components/featureLooks';
 import FullPlanNotice from '../components/paywall/FullPlanNotice';
 import PurchaseButtons from '../components/paywall/PurchaseButtons';
 import { useJournal } from '../hooks/useJournal';
@@ -22,17 +23,16 @@ import { readPrice } from '../lib/premium/purchase';
 
 const ITEMS = [
   { name: 'capsules', icon: 'infinity' },
-  { name: 'traveler', icon: 'compare' },
-  { name: 'predictions', icon: 'crystal-ball' },
-  { name: 'backup', icon: 'backup-restore' }
+  { name: 'traveler', ...FEATURE_LOOKS.traveler },
+  { name: 'predictions', ...FEATURE_LOOKS.predictions },
+  { name: 'backup', ...FEATURE_LOOKS.backup }
 ] as const;
 
 function Benefits({ card }: { card: 'offer' | 'thanks' }): ReactElement {
   const { t } = useTranslation();
   return (
     <>
-      {' '}
-      <ColorCard hue="amber" icon="crown">
+      <ColorCard {...FEATURE_LOOKS.premium}>
         <Text variant="title" tone="white" level={2} className="uppercase">
           {t(`paywall.${card}.title`)}
         </Text>

@@ -10,11 +10,11 @@ import {
   ScrollBody,
   TabBar
 } from '~/common/ui';
+import { FEATURE_LOOKS } from '../components/featureLooks';
 import Pending from '../components/Pending';
 import AccuracyCard from '../components/predictions/AccuracyCard';
 import AccuracyChart from '../components/predictions/AccuracyChart';
 import PredictionCard from '../components/predictions/PredictionCard';
-import { PREDICTIONS_LOOK } from '../components/predictions/predictionLooks';
 import PremiumOffer from '../components/PremiumOffer';
 import { useNow } from '../hooks/useNow';
 import { useRecords } from '../hooks/useRecords';
@@ -53,8 +53,7 @@ function Body({ navigation, route }: ScreenProps<'PREDICTIONS'>): ReactElement {
     return (
       <ScrollBody>
         <PremiumOffer
-          {...PREDICTIONS_LOOK}
-          title={t('predictions.title')}
+          {...FEATURE_LOOKS.predictions}
           {...t('predictions.offer', { returnObjects: true })}
         />
       </ScrollBody>

@@ -9,9 +9,11 @@ import {
   type Look,
   Screen,
   ScrollBody,
+  SectionTitle,
   Text
 } from '~/common/ui';
 import type catalogue from '~/i18n-locales/en/privacy';
+import { FEATURE_LOOKS } from '../components/featureLooks';
 
 interface Section {
   name: keyof typeof catalogue.sections;
@@ -55,7 +57,7 @@ export default function PrivacyScreen(): ReactElement {
   return (
     <Screen title={t('privacy.title')}>
       <ScrollBody>
-        <ColorCard hue="amber" icon="shield-lock-outline">
+        <ColorCard {...FEATURE_LOOKS.privacy}>
           <Text variant="title" tone="white" level={2} className="uppercase">
             {t('privacy.promise')}
           </Text>
@@ -63,9 +65,7 @@ export default function PrivacyScreen(): ReactElement {
         </ColorCard>
         {SECTIONS.map(({ name, hue, points }) => (
           <View key={name} className="gap-2">
-            <Text variant="label" tone="muted" level={2} className="px-4 pt-2">
-              {t(`privacy.sections.${name}`)}
-            </Text>
+            <SectionTitle>{t(`privacy.sections.${name}`)}</SectionTitle>
             <Card>
               {points.map(([point, icon]) => (
                 <View key={point} className="flex-row gap-3 py-1">

@@ -10,6 +10,7 @@ import {
   ScrollBody,
   Text
 } from '~/common/ui';
+import { FEATURE_LOOKS } from '../components/featureLooks';
 import Pending from '../components/Pending';
 import PremiumOffer from '../components/PremiumOffer';
 import ProjectCard from '../components/traveler/ProjectCard';
@@ -36,7 +37,7 @@ export default function TravelerScreen({
         <ScrollBody>
           {premium ? (
             <EmptyState
-              icon="compare"
+              icon={FEATURE_LOOKS.traveler.icon}
               {...t('traveler.empty', { returnObjects: true })}
             >
               <View style={{ height: PILL_CLEARANCE / 2 }} />
@@ -45,8 +46,7 @@ export default function TravelerScreen({
             <>
               <SliderTeaser />
               <PremiumOffer
-                hue="teal"
-                icon="compare"
+                {...FEATURE_LOOKS.traveler}
                 title={t('traveler.offer.title')}
                 pitch={t('traveler.offer.pitch')}
                 points={POINTS.map(point => t(`traveler.offer.${point}`))}

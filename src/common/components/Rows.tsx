@@ -5,6 +5,7 @@ import { HUES } from '../palette';
 import { useTheme } from '../theme';
 import Concealed from './Concealed';
 import Icon, { type IconName } from './Icon';
+import SectionTitle from './SectionTitle';
 import Text from './Text';
 import Touchable from './Touchable';
 
@@ -29,11 +30,7 @@ export function RowGroup({
 }): ReactElement {
   return (
     <View className="gap-2">
-      {title && (
-        <Text variant="label" tone="muted" level={2} className="px-4 pt-2">
-          {title}
-        </Text>
-      )}
+      {title && <SectionTitle>{title}</SectionTitle>}
       <View className="overflow-hidden rounded-xl bg-card">
         {Children.map(Children.toArray(children), (row, index) => (
           <Fragment>

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, {
@@ -8,6 +8,9 @@ import Animated, {
   withTiming
 } from 'react-native-reanimated';
 import Card from './Card';
+
+/** Content that comes sooner would only make the cards flash. */
+const SHOW_AFTER_MS = 150;
 
 /** Pulsing cards that hold the place of content on its way. */
 export default function Skeleton({
@@ -21,6 +24,11 @@ export default function Skeleton({
   useEffect(() => {
     opacity.set(withRepeat(withTiming(0.45, { duration: 600 }), -1, true));
   }, [opacity]);
+  const [shown, setShown] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setShown(true), SHOW_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   return (
     <Animated.View style={pulse}>
@@ -29,6 +37,7 @@ export default function Skeleton({
         role="progressbar"
         aria-label={t('common.loading')}
         className="gap-3"
+        style={{ opacity: Number(shown) }}
       >
         {Array.from({ length: cards }, (_, index) => (
           <Card key={index} className="flex-row items-center">

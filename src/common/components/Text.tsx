@@ -19,6 +19,9 @@ const VARIANTS = {
   letter: 'font-serif text-lg leading-8'
 };
 
+/** As in both systems, large type grows less, so that its words stay whole. */
+export const MAX_TITLE_SCALE = 1.35;
+
 export default function Text({
   variant = 'body',
   tone = 'ink',
@@ -33,10 +36,12 @@ export default function Text({
   level?: 1 | 2 | 3;
 }): ReactElement {
   const { colors } = useTheme();
+  const isTitle = variant === 'title' || variant === 'subtitle';
   return (
     <NativeText
       className={`${VARIANTS[variant]} ${className}`}
       style={[{ color: colors[tone] }, style]}
+      maxFontSizeMultiplier={isTitle ? MAX_TITLE_SCALE : undefined}
       {...(level && { role: 'heading', 'aria-level': level })}
       {...props}
     />

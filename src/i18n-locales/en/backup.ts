@@ -1,7 +1,9 @@
 export default {
   title: 'Backup and Restore',
   offer: {
-    pitch: 'A five-year capsule will see a new phone. Take every one with you.',
+    title: 'Keep them for life',
+    pitch:
+      'You will change phones before a five-year capsule unlocks. Take every one with you.',
     points: [
       'One encrypted file holds every letter, photo, video and voice note.',
       'You choose the passphrase, and where the file is kept.',
@@ -76,7 +78,7 @@ export default {
   damage: {
     title: 'Damage found',
     intro: 'These can no longer be read:',
-    rest: 'Everything else is sound, and can be saved without them.',
+    rest: 'Everything else is intact, and can be saved without them.',
     line: '{{record}}: {{part}}',
     titled: '“{{title}}”',
     untitled: {
@@ -128,7 +130,7 @@ export default {
     row: 'Test a backup',
     hint: 'Reads a file through and changes nothing',
     working: 'Testing',
-    passed: 'The file is sound',
+    passed: 'The file is intact',
     detail: 'The passphrase is right, and every byte was verified.',
     failed: 'Test failed'
   },

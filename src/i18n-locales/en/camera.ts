@@ -13,7 +13,7 @@ export default {
   voice: {
     title: 'Voice note',
     level: 'Sound level',
-    limit: 'Recording. It stops by itself at {{time}}.',
+    limit: 'Recording. It stops by itself after {{time}}.',
     failed: 'Nothing was recorded. Another app may be using the microphone.'
   },
   denied: {

@@ -37,8 +37,7 @@ export default {
   },
   empty: {
     title: 'Your collection starts here',
-    hint: 'Every capsule that you seal is kept here, locked or opened, ready to be found again.',
-    create: 'Create your first capsule'
+    hint: 'Every capsule that you seal is kept here, locked or opened, ready to be found again.'
   },
   noMatches: {
     title: 'No matches',

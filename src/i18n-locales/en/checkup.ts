@@ -18,9 +18,9 @@ export default {
   damaged_one: '{{count, number}} item is damaged',
   damaged_other: '{{count, number}} items are damaged',
   repair:
-    'Everything else is sound, and nothing was opened. To repair the damage, restore a backup and choose Merge.',
+    'Everything else is intact, and nothing was opened. To repair the damage, restore a backup and choose Merge.',
   repairDraft:
-    'Everything that you sealed is sound. Open your draft in Create to replace what is damaged.',
+    'Everything that you sealed is intact. Open your draft in Create to replace what is damaged.',
   showMore: 'Show more',
   draft: 'Your draft'
 };

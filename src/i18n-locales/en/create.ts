@@ -2,7 +2,7 @@ export default {
   title: 'Create',
   blank: { name: 'Blank', hint: 'An empty page, for anything at all.' },
   rituals: 'Or start with a ritual',
-  opensIn: 'Opens in {{time}}',
+  opensIn: 'Unlocks in {{time}}',
   templates: {
     weeklyReflection: {
       name: 'Weekly Reflection',
@@ -50,7 +50,7 @@ export default {
   clash: {
     title: 'You have a draft',
     message:
-      'Carry on with it, or start over. Starting over erases this draft and everything attached to it.',
+      'Resume it, or start over. Starting over erases this draft and everything attached to it.',
     startOver: 'Start over'
   },
   form: {
@@ -64,7 +64,7 @@ export default {
     seal: 'Seal'
   },
   unlock: {
-    label: 'Opens',
+    label: 'Unlocks',
     wait: 'in {{time}}',
     presetsLabel: 'Time to wait',
     presets: {
@@ -90,7 +90,7 @@ export default {
     refused_one: 'One file was not added. {{reason}}',
     refused_other: '{{count}} files were not added. {{reason}}',
     waiting: 'Not saved yet',
-    paused: 'Encrypting was cancelled. Seal will try it again.'
+    paused: 'Encrypting was canceled. Seal will try it again.'
   },
   leave: {
     title: 'Not everything is saved',

@@ -5,7 +5,7 @@ export default {
     current: 'Current streak',
     longest: 'Longest streak',
     about:
-      'A streak counts the days in a row on which you sealed at least one capsule. You have until midnight to keep it going.\n\nEach day is counted where you were when you sealed. Travel, summer time and deleting a capsule never take one away.'
+      'A streak counts the days in a row on which you sealed at least one capsule. You have until midnight to keep it going.\n\nEach day is counted where you were when you sealed. Travel, daylight saving time and deleting a capsule never take one away.'
   },
   nudges: {
     first: 'Seal your first capsule, and today becomes day one.',

@@ -1,5 +1,5 @@
 export default {
-  cancelled: 'Cancelled. Nothing was changed.',
+  cancelled: 'Canceled. Nothing was changed.',
   damaged:
     'This item is damaged and cannot be opened. Merging a backup can bring it back.',
   noSpace: 'Not enough space. Free some storage and try again.',
@@ -41,7 +41,7 @@ export default {
     'This capsule is too large for a ZIP file, which holds 4 GB. Use Backup instead.',
   storeUnreachable:
     'The store could not be reached. Your plan has not changed.',
-  purchaseCancelled: 'Purchase cancelled. Your plan has not changed.',
+  purchaseCancelled: 'Purchase canceled. Your plan has not changed.',
   purchaseRefused:
     'The store declined the purchase. Your plan has not changed.',
   nothingToRestore:

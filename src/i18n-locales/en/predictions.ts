@@ -1,6 +1,7 @@
 export default {
   title: 'Future Predictions',
   offer: {
+    title: 'Call it now',
     pitch:
       'Say what you think will happen. Find out, years later, how right you were.',
     points: [
@@ -104,7 +105,7 @@ export default {
     ],
     world: [
       'The next election will be won by',
-      'Nobody will be talking any more about',
+      'Nobody will be talking anymore about',
       'My town will finally have',
       'Scientists will have found'
     ],

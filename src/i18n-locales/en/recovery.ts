@@ -35,6 +35,6 @@ export default {
   crash: {
     title: 'Something went wrong',
     text: 'This screen had to close. Everything that you sealed is safe.',
-    carryOn: 'Carry on'
+    carryOn: 'Continue'
   }
 };

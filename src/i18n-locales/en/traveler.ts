@@ -13,7 +13,7 @@ export default {
   roles: { before: 'Before', after: 'After' },
   photos: { before: 'Before photo', after: 'After photo' },
   offer: {
-    title: 'See how far you came',
+    title: 'See how far you’ve come',
     pitch:
       'Change is too slow to notice. Take a photo today and another later, then slide between the two.',
     remind: 'A reminder on the day you choose',

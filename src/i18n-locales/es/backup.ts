@@ -1,10 +1,11 @@
 import type en from '../en/backup';
 
 export default {
-  title: 'Copia y restauración',
+  title: 'Copias de seguridad',
   offer: {
+    title: 'Tuyas de por vida',
     pitch:
-      'Una cápsula de cinco años verá un teléfono nuevo. Llévatelas todas contigo.',
+      'Cambiarás de teléfono antes de que se abra una cápsula de cinco años. Llévatelas todas contigo.',
     points: [
       'Un solo archivo cifrado guarda cada carta, foto, vídeo y nota de voz.',
       'Tú eliges la frase de contraseña y dónde se guarda el archivo.',
@@ -19,7 +20,7 @@ export default {
   nothingYet: 'Aún no hay nada que copiar.',
   backUp: 'Hacer una copia',
   bringBack: 'Recuperar',
-  makeSure: 'Asegurarse',
+  makeSure: 'Por si acaso',
   records: {
     capsules_one: '{{count, number}} cápsula',
     capsules_other: '{{count, number}} cápsulas',
@@ -39,7 +40,7 @@ export default {
     show: 'Mostrar lo que escribo',
     choose:
       'Elige una frase de 8 caracteres o más y anótala en un lugar seguro.',
-    info: 'La frase es la única llave de este archivo. Amberpost no la guarda y nadie puede recuperarla: ni nosotros, ni Apple, ni Google.\n\nCuatro o cinco palabras sin relación son fáciles de recordar y difíciles de adivinar.',
+    info: 'La frase es la única clave de este archivo. Amberpost no la guarda y nadie puede recuperarla: ni nosotros, ni Apple, ni Google.\n\nCuatro o cinco palabras sin relación son fáciles de recordar y difíciles de adivinar.',
     enter: 'Escribe la frase con la que se creó este archivo.',
     unlockTitle: 'Abrir archivo',
     unlock: 'Abrir'
@@ -135,7 +136,7 @@ export default {
     working: 'Comprobando',
     passed: 'El archivo está bien',
     detail: 'La frase es correcta y se comprobó cada byte.',
-    failed: 'La prueba falló'
+    failed: 'No superó la comprobación'
   },
   opener: {
     row: 'Compartir el lector',

@@ -5,7 +5,7 @@ export default {
   mode: 'Modo de cámara',
   modes: { photo: 'Foto', video: 'Vídeo' },
   shutter: {
-    photo: 'Tomar foto',
+    photo: 'Hacer foto',
     video: 'Empezar a grabar',
     stop: 'Detener grabación'
   },
@@ -15,14 +15,14 @@ export default {
   voice: {
     title: 'Nota de voz',
     level: 'Nivel de sonido',
-    limit: 'Grabando. Se detiene sola al llegar a {{time}}.',
+    limit: 'Grabando. Se detiene sola a los {{time}}.',
     failed: 'No se grabó nada. Puede que otra app esté usando el micrófono.'
   },
   denied: {
     photos:
       'Amberpost no tiene permiso para ver tu galería, así que no puedes elegir nada de ella.',
     camera:
-      'Amberpost no tiene permiso para usar la cámara, así que no puedes tomar fotos ni vídeos.',
+      'Amberpost no tiene permiso para usar la cámara, así que no puedes hacer fotos ni vídeos.',
     microphone:
       'Amberpost no tiene permiso para usar el micrófono, así que no puedes grabar tu voz.'
   }

@@ -43,8 +43,7 @@ export default {
   },
   empty: {
     title: 'Aquí empieza tu colección',
-    hint: 'Todas tus cápsulas, selladas o abiertas, se guardan aquí para que vuelvas a encontrarlas.',
-    create: 'Crea tu primera cápsula'
+    hint: 'Todas tus cápsulas, selladas o abiertas, se guardan aquí para que vuelvas a encontrarlas.'
   },
   noMatches: {
     title: 'Sin resultados',

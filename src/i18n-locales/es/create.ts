@@ -62,7 +62,7 @@ export default {
     letter: 'Carta',
     letterHint: 'Hola, yo del futuro:',
     category: 'Categoría',
-    until: 'Cerrada hasta el {{date}}',
+    until: 'Sellada hasta el {{date}}',
     seal: 'Sellar'
   },
   unlock: {

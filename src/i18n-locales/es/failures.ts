@@ -22,7 +22,7 @@ export default {
   dayInPast: 'Elige hoy o un día posterior.',
   dayInFuture: 'Elige hoy o un día anterior.',
   daysOutOfOrder: 'La foto del antes no puede ser posterior a la del después.',
-  photoMissing: 'Toma una foto o elige una de tu galería.',
+  photoMissing: 'Haz una foto o elige una de tu galería.',
   statementEmpty: 'Escribe tu predicción.',
   statementTooLong: 'La predicción puede tener hasta 500 caracteres.',
   passphraseTooShort: 'Usa al menos 8 caracteres.',

@@ -5,7 +5,7 @@ export default {
   intro:
     'Lee una copia de seguridad o una cápsula exportada en este navegador, sin la app.',
   private:
-    'Esta página funciona sin conexión y no envía nada a ningún sitio. Nunca modifica tu archivo.',
+    'Esta página funciona sin conexión y no envía nada a ninguna parte. Nunca modifica tu archivo.',
   choose: 'Elige una copia o una exportación',
   chooseHint: 'Un archivo .amberpost o .zip. También puedes soltarlo aquí.',
   chosenHint: '{{size}} · Elegir otro archivo',

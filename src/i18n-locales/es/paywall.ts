@@ -24,7 +24,7 @@ export default {
   hints: {
     capsules: 'Sella todas las que quepan en tu teléfono',
     traveler: 'Compara el antes y el después con un deslizador',
-    predictions: 'Sella un pronóstico durante años y mira si aciertas',
+    predictions: 'Sella una predicción durante años y mira si aciertas',
     backup: 'Un archivo cifrado que dura más que este teléfono'
   },
   themes: 'Temas Premium',

@@ -3,6 +3,7 @@ import type en from '../en/predictions';
 export default {
   title: 'Predicciones',
   offer: {
+    title: '¿Lo ves venir?',
     pitch:
       'Di lo que crees que pasará. Años después, descubre cuánto acertaste.',
     points: [

@@ -11,7 +11,7 @@ export default {
   },
   tiles: {
     open: 'Abrir ahora',
-    judge: 'Juzgar ahora',
+    judge: 'Evaluar ahora',
     addAfter: 'Añadir el después',
     predictions_one: '{{count, number}} predicción',
     predictions_other: '{{count, number}} predicciones'
@@ -21,7 +21,7 @@ export default {
     title: 'Aún no hay cápsulas',
     hint: 'Sella una carta, fotos, un vídeo o tu voz para tu yo del futuro. No se abrirá hasta el día que elijas.',
     privacy:
-      'Todo cifrado en este teléfono y sin cuenta. Amberpost no envía nada a ningún sitio.'
+      'Todo cifrado en este teléfono y sin cuenta. Amberpost no envía nada a ninguna parte.'
   },
   allOpened: {
     title: 'Nada en camino',

@@ -17,7 +17,7 @@ export default {
   offer: {
     title: 'Mira cuánto has avanzado',
     pitch:
-      'Los cambios son tan lentos que no se notan. Toma una foto hoy y otra más adelante, y desliza entre las dos.',
+      'Los cambios son tan lentos que no se notan. Haz una foto hoy y otra más adelante, y desliza entre las dos.',
     remind: 'Un recordatorio el día que elijas',
     ghost: 'La cámara superpone tu primera foto para que las dos coincidan',
     share: 'Una imagen con las dos fotos para compartir, sin tu ubicación',
@@ -31,7 +31,7 @@ export default {
   status: {
     waiting_one: 'Falta {{count, number}} día',
     waiting_other: 'Faltan {{count, number}} días',
-    due: 'Es hora de la segunda foto',
+    due: 'Toca la foto del después',
     sameDay: 'El mismo día',
     later: '{{time}} después'
   },
@@ -74,7 +74,7 @@ export default {
     changed: 'Fecha objetivo cambiada'
   },
   photo: {
-    take: 'Tomar foto',
+    take: 'Hacer foto',
     choose: 'Elegir foto',
     tips: {
       before: 'Busca un lugar y una luz que puedas repetir.',
@@ -94,7 +94,7 @@ export default {
       before: 'Foto del antes guardada',
       after: 'Foto del después guardada'
     },
-    taken: 'Tomada el',
+    taken: 'Hecha el',
     date: {
       before: 'Fecha de la foto del antes',
       after: 'Fecha de la foto del después'

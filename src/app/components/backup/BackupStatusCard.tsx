@@ -4,9 +4,8 @@ import { View } from 'react-native';
 import { ColorCard, Text } from '~/common/ui';
 import { useFormat } from '../../hooks/useFormat';
 import type { BackupStatus } from '../../lib/backup/lastBackup';
+import { FEATURE_LOOKS } from '../featureLooks';
 import { recordsText } from './recordsText';
-
-export const BACKUP_LOOK = { hue: 'teal', icon: 'shield-lock' } as const;
 
 export default function BackupStatusCard({
   status: { lastBackupAt, since }
@@ -21,7 +20,7 @@ export default function BackupStatusCard({
       ? (['backup.onlyHere', 'backup.nothingYet'] as const)
       : (['backup.since', 'backup.upToDate'] as const);
   return (
-    <ColorCard {...BACKUP_LOOK}>
+    <ColorCard {...FEATURE_LOOKS.backup}>
       <Text variant="title" tone="white" level={2} className="uppercase">
         {t('backup.last')}
       </Text>

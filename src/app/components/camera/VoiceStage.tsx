@@ -78,7 +78,7 @@ export default function VoiceStage({ ref, onDone }: StageProps): ReactElement {
           </View>
           <Text variant="secondary" tone="muted" className="text-center">
             {t('camera.voice.limit', {
-              time: format.duration(MAX_VOICE_SECONDS)
+              time: format.spokenCountdown(MAX_VOICE_SECONDS / 60)
             })}
           </Text>
           <Button

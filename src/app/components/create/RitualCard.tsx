@@ -30,9 +30,10 @@ export default function RitualCard({ id }: { id: TemplateId }): ReactElement {
   return (
     <Touchable
       aria-label={`${name}. ${question} ${wait}`}
+      className="shrink grow basis-72"
       onPress={handlePress}
     >
-      <ColorCard compact {...RITUAL_LOOKS[id]}>
+      <ColorCard compact className="grow" {...RITUAL_LOOKS[id]}>
         <Text variant="subtitle" tone="white" className="uppercase">
           {name}
         </Text>

@@ -69,6 +69,7 @@ export default function StreakCard({
       {!streaks.sealedToday && (
         <Button
           mode={streaks.longest > 0 ? 'tinted' : 'filled'}
+          icon="feather"
           label={t('dashboard.create')}
           onPress={() => navigation.navigate(HOME, { screen: CREATE })}
         />

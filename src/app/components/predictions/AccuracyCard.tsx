@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ColorCard, InfoButton, Text } from '~/common/ui';
 import type { Score } from '../../lib/predictions/accuracy';
-import { PREDICTIONS_LOOK } from './predictionLooks';
+import { FEATURE_LOOKS } from '../featureLooks';
 
 export default function AccuracyCard({
   score: { percent, right, judged }
@@ -12,7 +12,7 @@ export default function AccuracyCard({
 }): ReactElement {
   const { t } = useTranslation();
   return (
-    <ColorCard compact {...PREDICTIONS_LOOK}>
+    <ColorCard compact {...FEATURE_LOOKS.predictions}>
       <View className="flex-row items-center">
         <Text
           variant="subtitle"

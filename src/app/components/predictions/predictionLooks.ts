@@ -2,8 +2,6 @@ import type { Look } from '~/common/ui';
 import type { PredictionCategory } from '../../lib/predictions/kinds';
 import { CATEGORY_LOOKS } from '../categoryLooks';
 
-export const PREDICTIONS_LOOK: Look = { hue: 'violet', icon: 'crystal-ball' };
-
 export const PREDICTION_LOOKS: Record<PredictionCategory, Look> = {
   personal: CATEGORY_LOOKS.personal,
   career: CATEGORY_LOOKS.work,

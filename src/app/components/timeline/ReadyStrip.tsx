@@ -7,7 +7,7 @@ import type { Capsule } from '../../lib/capsules/capsules';
 import type { Project } from '../../lib/traveler/projects';
 import { PREDICTIONS, PROJECT, REVEAL } from '../../screens';
 import { CATEGORY_LOOKS } from '../categoryLooks';
-import { PREDICTIONS_LOOK } from '../predictions/predictionLooks';
+import { FEATURE_LOOKS } from '../featureLooks';
 import { PROJECT_LOOKS } from '../traveler/projectLooks';
 
 function Tile({
@@ -71,7 +71,7 @@ export default function ReadyStrip({
       )}
       {toJudge > 0 && (
         <Tile
-          {...PREDICTIONS_LOOK}
+          {...FEATURE_LOOKS.predictions}
           title={t('timeline.tiles.predictions', { count: toJudge })}
           action={t('timeline.tiles.judge')}
           onPress={() => navigation.navigate(PREDICTIONS, { tab: 'toJudge' })}

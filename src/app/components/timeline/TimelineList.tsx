@@ -1,7 +1,7 @@
 import { type ReactElement, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { List, Text } from '~/common/ui';
+import { List, SectionTitle } from '~/common/ui';
 import { useNow } from '../../hooks/useNow';
 import type { Timeline } from '../../hooks/useTimeline';
 import type { Capsule } from '../../lib/capsules/capsules';
@@ -48,9 +48,7 @@ export default function TimelineList({
     ({ item }: { item: Entry }): ReactElement =>
       typeof item === 'string' ? (
         <View className="gap-3 pt-2">
-          <Text variant="label" tone="muted" level={2} className="px-1">
-            {t(`timeline.sections.${item}`)}
-          </Text>
+          <SectionTitle>{t(`timeline.sections.${item}`)}</SectionTitle>
           {item === 'ready' && (
             <ReadyStrip next={next} toJudge={toJudge} projects={dueProjects} />
           )}

@@ -112,7 +112,7 @@ export default function Comparison({
               onPress={handleAlign}
             />
             <Button
-              icon="share-variant"
+              icon="share-variant-outline"
               label={t('common.share')}
               className="grow"
               disabled={!pair}

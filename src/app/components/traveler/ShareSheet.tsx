@@ -42,13 +42,13 @@ export default function ShareSheet({
     <Sheet
       compact
       title={t('traveler.share.title')}
-      icon="share-variant"
+      icon="share-variant-outline"
       hue={PROJECT_LOOKS[project.type].hue}
       actions={
         <>
           <Button mode="tinted" label={t('common.cancel')} onPress={onDone} />
           <Button
-            icon="share-variant"
+            icon="share-variant-outline"
             label={t('common.share')}
             disabled={!share}
             onPress={() => share && attempt(() => share().finally(onDone))}
