@@ -6,6 +6,7 @@ import {
 } from '@testing-library/react-native';
 import { View } from 'react-native';
 import App from '~/App';
+import { phoneFaults } from './phoneFaults';
 
 configure({ asyncUtilTimeout: 20_000 });
 
@@ -32,8 +33,11 @@ export function renderApp(phone, views = {}) {
   };
 }
 
-/** Waits for a control and presses it. */
-export const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+/** Waits for a control and presses it, on a screen that a phone can draw. */
+export async function press(name, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  expect([screen.toJSON()].flat().flatMap(phoneFaults)).toEqual([]);
+  fireEvent.press(control);
+}
 
 export const heading = name => screen.findByRole('heading', { name });

@@ -54,7 +54,7 @@ function AttachmentPreviews({ attachments, onRemove }: Props): ReactElement {
   return (
     <>
       {photos.length > 0 && (
-        <View className="-m-1 flex-row flex-wrap">
+        <View className="-m-1 flex-row flex-wrap items-start">
           {photos.map(renderPhoto)}
         </View>
       )}

@@ -45,7 +45,8 @@ export default function PhotoGrid({
   const leading = total % COLUMNS;
   return (
     <View className="overflow-hidden rounded-3xl">
-      <View className="-m-0.5 flex-row flex-wrap">
+      {/* On a phone, a stretched child of a wrapping row loses its shape. */}
+      <View className="-m-0.5 flex-row flex-wrap items-start">
         {photos.map((photo, index) => {
           const across = index < leading ? leading : COLUMNS;
           return (
