@@ -1,6 +1,7 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { readDirectoryAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
+import { removeQuietly } from '~/app/lib/bytes/fileStreams';
 import type { Files } from '~/app/lib/services/files';
 import { bareBytes } from './bytes';
 
@@ -85,3 +86,17 @@ export const files: Files = {
 
   displayUri: async uri => encodedUri(uri)
 };
+
+/** Copies a file from outside the app to `uri`, and leaves no part on failure. */
+export async function copyIntoInbox(
+  source: string,
+  uri: string
+): Promise<void> {
+  await files.makeFolder(INBOX);
+  try {
+    await new File(source).copy(new File(uri));
+  } catch (error) {
+    await removeQuietly(files, uri);
+    throw error;
+  }
+}

@@ -2,10 +2,12 @@ import {
   getRecordingPermissionsAsync,
   requestRecordingPermissionsAsync
 } from 'expo-audio';
+import { Directory } from 'expo-file-system';
 import * as Picker from 'expo-image-picker';
+import { randomUUID } from 'react-native-quick-crypto';
 import { removeQuietly } from '~/app/lib/bytes/fileStreams';
 import type { Media, PlainMedia } from '~/app/lib/services/media';
-import { files, PICKER_FOLDER } from './files';
+import { copyIntoInbox, files, INBOX, PICKER_FOLDER } from './files';
 import { currentPermission, promptAnswer } from './permissions';
 
 const PERMISSIONS = {
@@ -23,7 +25,8 @@ const PERMISSIONS = {
 const PORTABLE: Picker.ImagePickerOptions = {
   preferredAssetRepresentationMode:
     Picker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
-  videoExportPreset: Picker.VideoExportPreset.H264_1920x1080,
+  // An upper bound: a smaller video keeps its size.
+  videoExportPreset: Picker.VideoExportPreset.H264_3840x2160,
   shouldDownloadFromNetwork: true
 };
 
@@ -36,30 +39,46 @@ const CHOICES = {
   }
 } satisfies Record<string, Picker.ImagePickerOptions>;
 
-const toMedia = (assets: Picker.ImagePickerAsset[] | null): PlainMedia[] =>
-  (assets ?? []).flatMap(({ type, uri, mimeType, duration }): PlainMedia[] => {
-    if (type === 'video') {
-      const durationSec = duration ? Math.round(duration / 1000) : null;
-      return [
-        { kind: 'video', uri, mime: mimeType ?? 'video/mp4', durationSec }
-      ];
-    }
-    // For an item of unknown type Android gives the owner's original, not a
-    // copy, and the app removes what it is given.
-    if (type !== 'image') return [];
-    return [
-      { kind: 'photo', uri, mime: mimeType ?? 'image/jpeg', durationSec: null }
-    ];
-  });
+/** Exists while the latest pick was of one photo. It outlives the process. */
+const ONE_PHOTO_MARK = `${files.cache}/picked-one-photo`;
 
-async function pickFromLibrary(
-  choice: Picker.ImagePickerOptions
+/**
+ * For an item of unknown type Android gives the owner's original, and the app
+ * removes what it is given. Intake refuses a copy that is no picture, or is
+ * missing, and says so.
+ */
+async function copyOf(original: string): Promise<string> {
+  const uri = `${INBOX}/${randomUUID()}`;
+  await copyIntoInbox(original, uri).catch(() => {});
+  return uri;
+}
+
+async function toMedia({
+  type,
+  uri,
+  mimeType,
+  duration
+}: Picker.ImagePickerAsset): Promise<PlainMedia> {
+  if (type === 'video') {
+    const durationSec = duration ? Math.round(duration / 1000) : null;
+    return { kind: 'video', uri, mime: mimeType ?? 'video/mp4', durationSec };
+  }
+  return {
+    kind: 'photo',
+    uri: type === 'image' ? uri : await copyOf(uri),
+    mime: mimeType ?? 'image/jpeg',
+    durationSec: null
+  };
+}
+
+/** Gives the assets that `choose` keeps, and removes the picker's other copies. */
+async function receive(
+  choose: () => Promise<Picker.ImagePickerAsset[] | null>
 ): Promise<PlainMedia[]> {
   const earlier = await files.list(PICKER_FOLDER);
   let picked: PlainMedia[] = [];
   try {
-    const options = { ...PORTABLE, ...choice };
-    picked = toMedia((await Picker.launchImageLibraryAsync(options)).assets);
+    picked = await Promise.all(((await choose()) ?? []).map(toMedia));
     return picked;
   } finally {
     // The picker leaves a plain copy of each video from before converting it.
@@ -70,6 +89,14 @@ async function pickFromLibrary(
     }
   }
 }
+
+const pickFromLibrary = (what: keyof typeof CHOICES): Promise<PlainMedia[]> =>
+  receive(async () => {
+    if (what === 'onePhoto') await files.makeFolder(ONE_PHOTO_MARK);
+    else await files.remove(ONE_PHOTO_MARK);
+    const options = { ...PORTABLE, ...CHOICES[what] };
+    return (await Picker.launchImageLibraryAsync(options)).assets;
+  });
 
 let picking = false;
 
@@ -88,11 +115,13 @@ export const media: Media = {
     // A second pick would clear away the first one's files.
     if (picking) return [];
     picking = true;
-    return pickFromLibrary(CHOICES[what]).finally(() => (picking = false));
+    return pickFromLibrary(what).finally(() => (picking = false));
   },
 
-  async interruptedPick() {
-    const result = await Picker.getPendingResultAsync();
-    return result && 'assets' in result ? toMedia(result.assets) : [];
-  }
+  interruptedPick: () =>
+    receive(async () => {
+      const result = await Picker.getPendingResultAsync();
+      if (!result || !('assets' in result)) return null;
+      return new Directory(ONE_PHOTO_MARK).exists ? null : result.assets;
+    })
 };

@@ -1,4 +1,5 @@
 import { AudioModule, type AudioRecorder, RecordingPresets } from 'expo-audio';
+import { removeQuietly } from '~/app/lib/bytes/fileStreams';
 import type { PlainMedia } from '~/app/lib/services/media';
 import type {
   Recorder,
@@ -6,11 +7,17 @@ import type {
   RecordingStatus
 } from '~/app/lib/services/voice';
 import { setAudioMode } from './audioMode';
+import { files } from './files';
 import { system } from './system';
 
 const OPTIONS = { ...RecordingPresets.HIGH_QUALITY, isMeteringEnabled: true };
 const POLL_MS = 100;
 const SILENCE_DB = -60;
+
+// Android cannot finish a file before its encoder has given any sound. So Stop
+// waits for a safe length, and what the system cuts off at once is not kept.
+const SAFE_SECONDS = 1;
+const EMPTY_SECONDS = 0.3;
 
 const toLevel = (decibels: number = SILENCE_DB): number =>
   Math.min(1, Math.max(0, 1 - decibels / SILENCE_DB));
@@ -37,12 +44,18 @@ function follow(
 
   let stop = (): void => {};
   const ended = new Promise<void>(resolve => (stop = resolve));
+  let asked = false;
+  const stopOnceSafe = (): void => {
+    asked = true;
+    if (seconds >= SAFE_SECONDS) stop();
+  };
 
   // A call or leaving the app only pauses the recorder, and it would start
   // again by itself, behind the lock too.
   const poll = setInterval(() => {
-    if (native.isRecording) onStatus(measure());
-    else stop();
+    if (!native.isRecording) return stop();
+    onStatus(measure());
+    if (asked) stopOnceSafe();
   }, POLL_MS);
   const stopIfAway = (): void => {
     if (system.presence() === 'background') stop();
@@ -59,9 +72,13 @@ function follow(
     updates.remove();
     const durationSec = Math.max(1, Math.round(measure().seconds));
     await close(native);
+    if (seconds < EMPTY_SECONDS) {
+      await removeQuietly(files, uri);
+      throw new Error('Nothing was recorded');
+    }
     return { kind: 'audio', uri, mime: 'audio/mp4', durationSec };
   };
-  return { stop: () => stop(), finished: ended.then(finish) };
+  return { stop: stopOnceSafe, finished: ended.then(finish) };
 }
 
 export const recorder: Recorder = {

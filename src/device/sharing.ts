@@ -3,9 +3,9 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 import { randomUUID } from 'react-native-quick-crypto';
-import { removeQuietly, requireSpace } from '~/app/lib/bytes/fileStreams';
+import { requireSpace } from '~/app/lib/bytes/fileStreams';
 import type { Sharing } from '~/app/lib/services/sharing';
-import { encodedUri, files, INBOX } from './files';
+import { copyIntoInbox, encodedUri, files, INBOX } from './files';
 
 const CANCELLED = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
 const NAME_TAKEN = ['ERR_DESTINATION_ALREADY_EXISTS'];
@@ -61,14 +61,8 @@ export const sharing: Sharing = {
     if (Platform.OS === 'ios') return picked.uri;
 
     await requireSpace(files, picked.size ?? 0);
-    await files.makeFolder(INBOX);
     const uri = `${INBOX}/${randomUUID()}`;
-    try {
-      await new File(picked.uri).copy(new File(uri));
-      return uri;
-    } catch (error) {
-      await removeQuietly(files, uri);
-      throw error;
-    }
+    await copyIntoInbox(picked.uri, uri);
+    return uri;
   }
 };

@@ -2,6 +2,7 @@
 // libraries behave.
 import './native';
 import fs from 'node:fs';
+import { inspectMedia } from '~/app/lib/media/intake';
 import { createDeviceServices } from '~/device/services';
 import { until, writeText } from '../contracts/support';
 import { interruptAudio, isSounding, resumeAudio } from './native/audio';
@@ -140,7 +141,7 @@ describe('picking', () => {
     expect(
       ExponentImagePicker.launchImageLibraryAsync.mock.lastCall
     ).toMatchObject([
-      { preferredAssetRepresentationMode: 'compatible', videoExportPreset: 7 }
+      { preferredAssetRepresentationMode: 'compatible', videoExportPreset: 8 }
     ]);
   });
 
@@ -153,9 +154,32 @@ describe('picking', () => {
     expect(await files.size(picks[0][0].uri)).toBe(7);
   });
 
-  test("never hands over the owner's original to be removed", async () => {
-    owner.choose([{ mime: 'unknown/unknown' }]);
-    expect(await media.pick('photosAndVideos')).toEqual([]);
+  test('an item of unknown type is refused, and its original stays', async () => {
+    owner.choose([{ mime: 'unknown/unknown', content: 'a poem' }]);
+    const [item] = await media.pick('photosAndVideos');
+    await expect(inspectMedia(files, item)).rejects.toThrow('notAPicture');
+    await files.remove(item.uri);
+    expect(filesBelow(folders.app)).toEqual([]);
+    expect(filesBelow(folders.outside)).toHaveLength(1);
+  });
+
+  test('an item that cannot be read is refused, and the rest arrives', async () => {
+    owner.choose([{ mime: 'unknown/unknown' }, VIDEO]);
+    const [item, video] = await media.pick('photosAndVideos');
+    await expect(inspectMedia(files, item)).rejects.toThrow('fileVanished');
+    expect(await files.size(video.uri)).toBe(7);
+  });
+
+  test("a project's interrupted photo never reaches a capsule", async () => {
+    const PHOTO = { mime: 'image/jpeg', content: 'a photo' };
+    await media.pick('onePhoto');
+    phone.pendingPicks = [PHOTO];
+    expect(await media.interruptedPick()).toEqual([]);
+    expect(filesBelow(folders.app)).toEqual([]);
+
+    await media.pick('photosAndVideos');
+    phone.pendingPicks = [PHOTO];
+    expect(await media.interruptedPick()).toHaveLength(1);
   });
 
   test('survives the app being destroyed meanwhile', async () => {
@@ -200,7 +224,7 @@ describe('sound', () => {
       const { finished } = await recorder.start(600, status =>
         heard.push(status)
       );
-      await until(() => heard.length > 0);
+      await until(() => heard.at(-1)?.seconds >= 0.4);
       begin();
       const { uri } = await finished;
       end();
@@ -233,6 +257,23 @@ describe('sound', () => {
       playback.release();
     }
   );
+
+  test('a recording stopped at once runs on until it holds sound', async () => {
+    await media.requestPermission('microphone');
+    const { stop, finished } = await recorder.start(600, () => {});
+    stop();
+    const path = (await finished).uri.replace('file://', '');
+    expect(Number(fs.readFileSync(path))).toBeGreaterThanOrEqual(1);
+  });
+
+  test('a recording cut off before any sound is an error', async () => {
+    await media.requestPermission('microphone');
+    const { finished } = await recorder.start(600, () => {});
+    owner.leave();
+    await expect(finished).rejects.toThrow();
+    owner.comeBack();
+    expect(filesBelow(folders.app)).toEqual([]);
+  });
 
   test('a recording that iOS silently refuses is an error', async () => {
     await media.requestPermission('microphone');

@@ -17,7 +17,11 @@ function toAsset({ mime, content, milliseconds }, { videoExportPreset }) {
   const copy = () =>
     put(`${folders.cache}/ImagePicker/${randomUUID()}.${extension}`, content);
   if (type === 'image') return { type, uri: copy(), mimeType: mime };
-  if (type !== 'video') return { type: null, uri: 'content://media/original' };
+  if (type !== 'video') {
+    const original = `${folders.outside}/original`;
+    if (content) put(original, content);
+    return { type: null, uri: outsideUri(original) };
+  }
   // iOS converts from a first copy, and leaves that behind.
   if (isIos && videoExportPreset) copy();
   return { type, uri: copy(), mimeType: mime, duration: milliseconds };

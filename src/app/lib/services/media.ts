@@ -18,6 +18,6 @@ export interface Media {
   requestPermission(access: MediaAccess): Promise<Permission>;
   /** Opens the photo library. Cancelling gives an empty list. */
   pick(what: 'photosAndVideos' | 'onePhoto'): Promise<PlainMedia[]>;
-  /** What the owner picked while Android had destroyed the app. */
+  /** The `photosAndVideos` picked while Android had destroyed the app. */
   interruptedPick(): Promise<PlainMedia[]>;
 }
