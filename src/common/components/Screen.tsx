@@ -1,10 +1,22 @@
 import { NavigationContext } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Button from './Button';
 import IconButton from './IconButton';
 import Text from './Text';
+
+/** The keyboard hides a footer, and in a long text it has no key to close it. */
+function DoneWhileTyping({ children }: { children: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  return useKeyboardState(keyboard => keyboard.isVisible) ? (
+    <Button mode="text" label={t('common.done')} onPress={Keyboard.dismiss} />
+  ) : (
+    children
+  );
+}
 
 /**
  * A page with its title, clear of the system's bars. One pushed on the stack
@@ -55,7 +67,7 @@ export default function Screen({
         >
           {title}
         </Text>
-        {right}
+        {footer ? <DoneWhileTyping>{right}</DoneWhileTyping> : right}
       </View>
       <View className="flex-1">{children}</View>
       {footer && (

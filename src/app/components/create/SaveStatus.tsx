@@ -1,7 +1,6 @@
 import { type ReactElement, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { View } from 'react-native';
 import { Button, ErrorText, Text } from '~/common/ui';
 import type { Autosave } from '../../lib/drafts/autosave';
 
@@ -13,12 +12,6 @@ interface Props {
 export function SaveStatus({ autosave }: Props): ReactElement {
   const { t } = useTranslation();
   const state = useSyncExternalStore(autosave.subscribe, autosave.state);
-  // The keyboard hides Seal, and in a letter it has no key that closes it.
-  if (useKeyboardState(keyboard => keyboard.isVisible)) {
-    return (
-      <Button mode="text" label={t('common.done')} onPress={Keyboard.dismiss} />
-    );
-  }
   return (
     <Text
       tone="hint"
