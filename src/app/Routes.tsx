@@ -68,7 +68,10 @@ function Home(): ReactElement {
 export default function Routes(): ReactElement {
   useAlertTaps();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      // From iOS 26 a swipe anywhere goes back, which would take a slider's drag.
+      screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
+    >
       <Stack.Screen name={routes.HOME} component={Home} />
       {Object.entries(STACK_SCREENS).map(([name, load]) => (
         <Stack.Screen key={name} name={name} getComponent={load} />

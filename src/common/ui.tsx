@@ -1,3 +1,4 @@
+export { adjustable } from './adjustable';
 export { default as Button } from './components/Button';
 export { default as Card } from './components/Card';
 export { default as Chip, ChipGroup } from './components/Chip';
@@ -27,6 +28,7 @@ export { default as SectionTitle } from './components/SectionTitle';
 export { default as Sheet } from './components/Sheet';
 export { default as Skeleton } from './components/Skeleton';
 export { default as TabBar } from './components/TabBar';
+export { default as TabList } from './components/TabList';
 export { default as Tag } from './components/Tag';
 export { default as Text } from './components/Text';
 export { default as TextField } from './components/TextField';

@@ -130,7 +130,7 @@ test('one thing plays at a time, and nothing resumes by itself', async () => {
   await screen.findByRole('button', { name: 'Pause: Voice note' });
   expect(screen.queryByLabelText('Video')).toBeNull();
 
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' }
   });
   expect(players[0].seek.mock.calls).toEqual([[5]]);

@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, Text, Touchable } from '~/common/ui';
+import { Icon, TabList, Text, Touchable } from '~/common/ui';
 import { CREATE, type TabParams } from '../screens';
 
 const TABS = {
@@ -25,10 +25,7 @@ export default function HomeTabBar({
       className="border-t border-line bg-card"
       style={{ paddingBottom: insets.bottom }}
     >
-      <View
-        role="tablist"
-        className="w-full max-w-content flex-row self-center"
-      >
+      <TabList className="w-full max-w-content flex-row self-center">
         {state.routes.map(({ key, name }, index) => {
           const { icon, label } = TABS[name as keyof TabParams];
           const selected = index === state.index;
@@ -66,7 +63,7 @@ export default function HomeTabBar({
             </Touchable>
           );
         })}
-      </View>
+      </TabList>
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useLayoutEffect } from 'react';
+import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Screen, ScrollBody } from '~/common/ui';
 import Pending from '../components/Pending';
@@ -19,12 +19,6 @@ export default function ProjectScreen({
   const deleteIfConfirmed = useDeletion();
   const { data: project, ...loading } = useRecords(
     useCallback(journal => findProject(journal, id), [id])
-  );
-
-  // From iOS 26 a swipe anywhere goes back, which would take the slider's drag.
-  useLayoutEffect(
-    () => navigation.setOptions({ fullScreenGestureEnabled: false }),
-    [navigation]
   );
 
   const handleDelete = (): Promise<void> =>

@@ -26,6 +26,8 @@ export default function FullScreen({
   const handleClose = (): void => (onClose ?? dismiss)?.();
   return (
     <View
+      // Flattened, it would not hear VoiceOver's escape gesture.
+      collapsable={false}
       role="dialog"
       aria-modal
       aria-label={title}

@@ -5,6 +5,7 @@ import Animated, {
   withTiming
 } from 'react-native-reanimated';
 import { useTheme } from '../theme';
+import TabList from './TabList';
 import Text from './Text';
 import Touchable from './Touchable';
 
@@ -24,7 +25,7 @@ export default function TabBar<Key extends string>({
   const slide = useAnimatedStyle(() => ({ left: withTiming(`${start}%`) }));
   return (
     <View className="border-b border-line">
-      <View role="tablist" className="flex-row">
+      <TabList className="flex-row">
         {tabs.map(({ key, label, count }) => (
           <Touchable
             key={key}
@@ -49,7 +50,7 @@ export default function TabBar<Key extends string>({
             )}
           </Touchable>
         ))}
-      </View>
+      </TabList>
       <Animated.View
         style={[
           { height: 2, width: `${share}%`, backgroundColor: colors.primary },

@@ -2,12 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { adjustable } from '~/common/ui';
 import { useFormat } from '../../hooks/useFormat';
 
-const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-const STEPS = 10;
-
-/** A position in a recording, set by a drag, a tap or a screen reader. */
+/** A position in a recording, set by a drag, a tap, a key or a screen reader. */
 export default function SeekBar({
   label,
   seconds,
@@ -45,9 +43,7 @@ export default function SeekBar({
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
-        accessible
         collapsable={false}
-        role="slider"
         aria-label={label}
         aria-valuemin={0}
         aria-valuemax={Math.round(total)}
@@ -56,12 +52,8 @@ export default function SeekBar({
           at: format.duration(seconds),
           total: format.duration(total)
         })}
-        accessibilityActions={ACTIONS}
         className="h-11 justify-center"
-        onAccessibilityAction={({ nativeEvent: { actionName } }) => {
-          const direction = actionName === 'increment' ? 1 : -1;
-          onSeek(within(seconds + (direction * total) / STEPS));
-        }}
+        {...adjustable(step => onSeek(within(seconds + (step * total) / 100)))}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
         <View className="h-1.5 overflow-hidden rounded-full bg-skeleton">

@@ -8,7 +8,7 @@ import Animated, {
   withTiming
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { HUES, Icon } from '~/common/ui';
+import { adjustable, HUES, Icon } from '~/common/ui';
 import { clamp, type Size } from '../../lib/traveler/geometry';
 import type { PhotoRole } from '../../lib/traveler/kinds';
 import RoleTag from './RoleTag';
@@ -17,20 +17,6 @@ const KNOB = 44;
 
 /** The strip along the left edge that is left to the back swipe. */
 const BACK_SWIPE_WIDTH = 16;
-
-const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-
-/** Percent, by screen reader action or by key. */
-const STEPS: Record<string, number> = {
-  increment: 10,
-  decrement: -10,
-  ArrowRight: 5,
-  ArrowUp: 5,
-  ArrowLeft: -5,
-  ArrowDown: -5,
-  End: 100,
-  Home: -100
-};
 
 /** The after photo over the before, clipped to the right of the handle. */
 export default function CompareSlider({
@@ -65,14 +51,6 @@ export default function CompareSlider({
       .maxDistance(10)
       .onEnd(({ x }) => slideTo((x / width) * 100))
   );
-  const keys: object = {
-    onKeyDown(event: KeyboardEvent): void {
-      const step = STEPS[event.key];
-      if (!step) return;
-      event.preventDefault();
-      slideTo(percent + step);
-    }
-  };
 
   // A window slides right while its content slides left, so a drag changes
   // only transforms, and nothing is laid out again.
@@ -91,11 +69,7 @@ export default function CompareSlider({
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
-        accessible
         collapsable={false}
-        tabIndex={0}
-        // iOS does not make `role="slider"` adjustable.
-        accessibilityRole="adjustable"
         aria-label={t('traveler.compare.label')}
         aria-valuemin={0}
         aria-valuemax={100}
@@ -104,12 +78,8 @@ export default function CompareSlider({
           before: percent,
           after: 100 - percent
         })}
-        accessibilityActions={ACTIONS}
         style={[stage, styles.slider]}
-        onAccessibilityAction={({ nativeEvent }) =>
-          slideTo(percent + (STEPS[nativeEvent.actionName] ?? 0))
-        }
-        {...keys}
+        {...adjustable(step => slideTo(percent + step))}
       >
         {children('before')}
         <RoleTag of="before" />
