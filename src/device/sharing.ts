@@ -23,8 +23,17 @@ async function copyIfNameIsFree(
 ): Promise<boolean> {
   // Android's folders have no paths to look at: only the copy can tell.
   if (Platform.OS === 'ios' && new File(folder, file.name).exists) return false;
+  const earlier = new Set(folder.list().map(({ uri }) => uri));
   const copied = file.copy(folder).then(() => true);
-  return (await unless(NAME_TAKEN, copied)) ?? false;
+  try {
+    return (await unless(NAME_TAKEN, copied)) ?? false;
+  } catch (error) {
+    // The library leaves what it wrote, which would pass for a whole backup.
+    const added = folder.list().filter(({ uri }) => !earlier.has(uri));
+    if (added.length === 1 && added[0] instanceof File) added[0].delete();
+    await requireSpace(files, file.size);
+    throw error;
+  }
 }
 
 export const sharing: Sharing = {

@@ -209,6 +209,17 @@ test('saving never replaces a file in the folder', async () => {
   ]);
 });
 
+test('a folder that fills up keeps no part of the file, and all else', async () => {
+  put(`${folders.outside}/Copia.amberpost`, 'old');
+  const uri = await writeText(files, `${files.cache}/Copia.amberpost`, 'newer');
+  owner.leaveFree(2);
+  const failure = await sharing.saveToFolder(uri).catch(({ code }) => code);
+  expect(owner.received()).toEqual([
+    { name: 'Copia.amberpost', content: 'old' }
+  ]);
+  expect(failure).toBe('noSpace');
+});
+
 describe('sound', () => {
   const INTERRUPTIONS = [
     ['a call', interruptAudio, resumeAudio],

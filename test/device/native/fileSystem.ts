@@ -42,6 +42,14 @@ class FileSystemDirectory extends Entry {
   get exists() {
     return this.stats?.isDirectory() ?? false;
   }
+  listAsRecords() {
+    return [...fs.readdirSync(this.path, { withFileTypes: true })].map(
+      entry => ({
+        isDirectory: entry.isDirectory(),
+        uri: outsideUri(join(this.path, entry.name))
+      })
+    );
+  }
   create({ intermediates = false, idempotent = false } = {}) {
     if (!this.exists) fs.mkdirSync(this.path, { recursive: intermediates });
     else if (!idempotent) throw codedError('ERR_UNABLE_TO_CREATE');
@@ -77,7 +85,10 @@ class FileSystemFile extends Entry {
       );
     }
     fs.copyFileSync(this.path, path);
-    if (this.size > phone.freeBytes) throw new Error('ENOSPC');
+    if (this.size > phone.freeBytes) {
+      fs.truncateSync(path, phone.freeBytes);
+      throw new Error('ENOSPC');
+    }
     // A native function without a result gives null on Android.
     return isIos ? undefined : null;
   }
