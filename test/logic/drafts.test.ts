@@ -74,6 +74,12 @@ describe('sealing', () => {
     expect(await openCapsule(journal, id, { early: true })).toBe(body);
   });
 
+  test('makes one line of a title, whatever it was pasted from', async () => {
+    const title = 'a\r\nb\u2028c\u2029d\ve\u0085f\0';
+    await sealDraft(journal, id, letter({ title }));
+    expect((await findCapsule(journal, id)).title).toBe('a b c d e f');
+  });
+
   test('checks the date again, since time passes in the form', async () => {
     const fields = letter({ unlockAt: START + 2 * MINUTE });
     phone.pass(MINUTE + 1);

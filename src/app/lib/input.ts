@@ -20,7 +20,7 @@ export const MAX_TITLE_LENGTH = 80;
 /** One line: pasted line breaks and tabs become spaces. */
 export const titleRule = z
   .string()
-  .overwrite(title => title.replace(/[\t\r\n]+/g, ' ').trim())
+  .overwrite(title => title.replace(/[\p{Cc}\u2028\u2029]+/gu, ' ').trim())
   .refine(title => !isBlank(title), because('titleEmpty'))
   .refine(
     title => textLength(title) <= MAX_TITLE_LENGTH,
