@@ -6,6 +6,7 @@ import { restoreFile, type RestoreMode } from '../lib/backup/restore';
 import { countRecords } from '../lib/journal/contents';
 import type { Journal } from '../lib/journal/journal';
 import type { Recover } from '../lib/journal/launch';
+import { requirePremium } from '../lib/premium/limits';
 import { useAttempt } from './useAttempt';
 import { useJob } from './useJob';
 import { useOfferAlerts } from './useOfferAlerts';
@@ -41,6 +42,9 @@ export function useRestore(): (target: Target) => Promise<boolean> {
           icon: 'import',
           message: t('backup.import.notNow')
         });
+      }
+      if (flow === 'restore' && 'journal' in target) {
+        await target.journal.read(requirePremium);
       }
       const mode = await show<RestoreMode>(close => (
         <RestoreSheet

@@ -1,0 +1,17 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createPhone } from '../support/phone';
+import { fileOf, oneOfEach, PASSPHRASE } from '../support/referenceFormat';
+import { press, renderApp } from '../support/renderApp';
+
+test('a backup picked on the free plan is refused before Replace all is offered', async () => {
+  const phone = createPhone();
+  phone.services.sharing.pickFile = async () =>
+    phone.pick('video', fileOf(oneOfEach())).uri;
+  renderApp(phone);
+  await press('More', 'tab');
+  await press(/^Backup and Restore/);
+  await press('Import a capsule');
+  fireEvent.changeText(await screen.findByLabelText('Passphrase'), PASSPHRASE);
+  await press('Unlock');
+  expect(await screen.findByText('This needs Premium.')).toBeOnTheScreen();
+});
