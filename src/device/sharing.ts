@@ -3,12 +3,15 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 import { randomUUID } from 'react-native-quick-crypto';
-import { requireSpace } from '~/app/lib/bytes/fileStreams';
+import { removeQuietly, requireSpace } from '~/app/lib/bytes/fileStreams';
+import { Failure } from '~/app/lib/failure';
+import type { Job } from '~/app/lib/job';
 import type { Sharing } from '~/app/lib/services/sharing';
 import { copyIntoInbox, encodedUri, files, INBOX } from './files';
 
 const CANCELLED = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
 const NAME_TAKEN = ['ERR_DESTINATION_ALREADY_EXISTS'];
+const PROGRESS_MS = 200;
 
 /** Gives null for the native errors that are answers, not faults. */
 const unless = <T>(codes: string[], work: Promise<T>): Promise<T | null> =>
@@ -34,6 +37,25 @@ async function copyIfNameIsFree(
     await requireSpace(files, file.size);
     throw error;
   }
+}
+
+/** The library neither reports on a copy nor stops one. */
+function watchCopy(
+  copying: Promise<void>,
+  uri: string,
+  bytes: number,
+  { signal, onProgress }: Job
+): Promise<void> {
+  const timer = setInterval(() => {
+    if (bytes > 0) onProgress?.(Math.min(1, new File(uri).size / bytes));
+  }, PROGRESS_MS);
+  return new Promise<void>((resolve, reject) => {
+    copying.then(
+      () => (signal?.aborted ? removeQuietly(files, uri) : resolve()),
+      reject
+    );
+    signal?.addEventListener('abort', () => reject(new Failure('cancelled')));
+  }).finally(() => clearInterval(timer));
 }
 
 export const sharing: Sharing = {
@@ -62,16 +84,19 @@ export const sharing: Sharing = {
     }
   },
 
-  async pickFile() {
+  async pickFile(run = copy => copy({})) {
     // The library's own copy would block the screen. iOS has already made one.
     const { assets } = await getDocumentAsync({ copyToCacheDirectory: false });
     const picked = assets?.[0];
     if (!picked) return null;
     if (Platform.OS === 'ios') return picked.uri;
 
-    await requireSpace(files, picked.size ?? 0);
+    const bytes = picked.size ?? 0;
+    await requireSpace(files, bytes);
     const uri = `${INBOX}/${randomUUID()}`;
-    await copyIntoInbox(picked.uri, uri);
+    await run(job =>
+      watchCopy(copyIntoInbox(picked.uri, uri), uri, bytes, job)
+    );
     return uri;
   }
 };

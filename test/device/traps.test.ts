@@ -188,6 +188,22 @@ describe('picking', () => {
     expect(await media.interruptedPick()).toEqual([]);
   });
 
+  test('the copy that only Android needs can be cancelled, and leaves nothing', async () => {
+    owner.choose([{ name: 'backup', content: 'a backup' }]);
+    const controller = new AbortController();
+    const result = await sharing
+      .pickFile(copy => {
+        const copying = copy({ signal: controller.signal });
+        controller.abort();
+        return copying;
+      })
+      .then(files.size, ({ code }) => code);
+    expect(result).toBe(isIos ? 8 : 'cancelled');
+    // A second copy ends after the first, which the library cannot stop.
+    await files.remove(await sharing.pickFile());
+    expect(filesBelow(folders.cache)).toEqual([]);
+  });
+
   test('a file is refused on a full disk, unless iOS has copied it', async () => {
     owner.choose([{ name: 'backup', content: 'a backup' }]);
     owner.leaveFree(7);

@@ -22,6 +22,7 @@ test.each([
 ])('%s grants premium and leads back', async (button, state) => {
   const { plan } = await showPaywall(state);
   await screen.findByText('$14.99, one time');
+  expect(screen.getByText('Premium themes')).toBeOnTheScreen();
   await press(button);
   await press('Premium, Yours for life');
   await heading('Thank you');

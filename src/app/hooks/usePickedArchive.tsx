@@ -1,7 +1,9 @@
+import { useTranslation } from 'react-i18next';
 import { useSheets } from '~/common/ui';
 import UnlockFileSheet from '../components/backup/UnlockFileSheet';
 import { inspectFile, type UnlockedFile } from '../lib/backup/archiveFile';
 import { removeQuietly } from '../lib/bytes/fileStreams';
+import { useJob } from './useJob';
 import { useServices } from './useServices';
 
 type WithPickedArchive = (
@@ -10,10 +12,14 @@ type WithPickedArchive = (
 
 /** Has the owner pick and unlock a file, and removes the app's copy after. */
 export function usePickedArchive(): WithPickedArchive {
+  const { t } = useTranslation();
   const services = useServices();
+  const runJob = useJob();
   const { show } = useSheets();
   return async work => {
-    const uri = await services.sharing.pickFile();
+    const uri = await services.sharing.pickFile(copy =>
+      runJob(t('backup.copying'), copy)
+    );
     if (uri === null) return;
     try {
       await inspectFile(services, uri);

@@ -17,6 +17,7 @@ export default {
   upToDate: 'Nothing new was sealed since.',
   nothingYet: 'There is nothing to back up yet.',
   backUp: 'Back up now',
+  copying: 'Reading the file',
   bringBack: 'Bring back',
   makeSure: 'Make sure',
   records: {

@@ -19,6 +19,7 @@ export default {
   upToDate: 'No has sellado nada nuevo desde entonces.',
   nothingYet: 'Aún no hay nada que copiar.',
   backUp: 'Hacer una copia',
+  copying: 'Leyendo el archivo',
   bringBack: 'Recuperar',
   makeSure: 'Por si acaso',
   records: {

@@ -1,3 +1,5 @@
+import type { Job } from '../job';
+
 export interface Sharing {
   /**
    * Shows the share sheet, which never says whether the owner cancelled.
@@ -10,6 +12,9 @@ export interface Sharing {
   /**
    * Lets the owner pick any file and gives the URI of the app's own copy, for
    * the caller to remove, or null on cancel. Throws the `Failure` `noSpace`.
+   * Where the app makes that copy itself, `run` is handed the work.
    */
-  pickFile(): Promise<string | null>;
+  pickFile(
+    run?: (copy: (job: Job) => Promise<void>) => Promise<void>
+  ): Promise<string | null>;
 }
