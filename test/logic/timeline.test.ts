@@ -1,5 +1,10 @@
 import fc from 'fast-check';
-import { deleteCapsule } from '~/app/lib/capsules/capsules';
+import {
+  deleteCapsule,
+  listUnopened,
+  openCapsule,
+  postponeCapsule
+} from '~/app/lib/capsules/capsules';
 import { capsuleState } from '~/app/lib/capsules/rules';
 import {
   createPrediction,
@@ -171,7 +176,7 @@ describe('countdowns', () => {
 });
 
 describe('pages', () => {
-  test('each title is decrypted once, in order, even where unlock times tie', async () => {
+  test('after launch each title is decrypted once, in order, even where unlock times tie', async () => {
     const phone = createPhone();
     const journal = await phone.open();
     await stockCapsules(
@@ -186,15 +191,79 @@ describe('pages', () => {
 
     const first = await pages.first(20);
     expect(decrypt).toHaveBeenCalledTimes(20);
-    const [, all] = await Promise.all([pages.first(120), pages.first(320)]);
+    decrypt.mockClear();
+    const [second, all] = await Promise.all([
+      pages.first(120),
+      pages.first(320)
+    ]);
     expect(decrypt).toHaveBeenCalledTimes(250);
-    expect(all[19]).toBe(first[19]);
+    expect(all.slice(0, 20)).toEqual(first);
+    expect(all[119]).toBe(second[119]);
     const keys = all.map(({ unlockAt, id }) => `${unlockAt} ${id}`);
     expect(keys).toEqual([...new Set(keys)].sort());
 
     await deleteCapsule(journal, all[0].id);
-    pages.forget();
-    expect(await pages.first(20)).toEqual(all.slice(1, 21));
+    await postponeCapsule(journal, all[1].id, START + 1.5 * DAY);
+    decrypt.mockClear();
+    const changed = await pages.first(320);
+    expect(decrypt).toHaveBeenCalledTimes(1);
+    expect(changed).toHaveLength(249);
+    expect(changed[0]).toBe(all[2]);
+  });
+
+  test('they match a fresh read after any changes and failures', async () => {
+    const steps = fc.record({
+      kind: fc.constantFrom(
+        'add',
+        'flood',
+        'open',
+        'postpone',
+        'delete',
+        'fail'
+      ),
+      pick: fc.nat(20),
+      count: fc.option(fc.integer({ min: 1, max: 20 }), { freq: 3 })
+    });
+    await fc.assert(
+      fc.asyncProperty(fc.array(steps, { minLength: 12 }), async story => {
+        const journal = await createPhone().open();
+        const add = (count, from) =>
+          stockCapsules(
+            journal,
+            times(count, index => ({
+              unlockAt: START + (1 + ((from + index) % 5)) * DAY
+            }))
+          );
+        await add(13, 0);
+        const pages = createUnopenedPages(journal);
+        for (const { kind, pick, count } of story) {
+          const rows = await listUnopened(journal, { limit: 20 });
+          const { id, unlockAt } = rows[pick % rows.length];
+          await {
+            add: () => add(1, pick),
+            flood: () => add(pick === 0 ? 101 : 3, pick),
+            open: () => openCapsule(journal, id, { early: true }),
+            postpone: () => postponeCapsule(journal, id, unlockAt + DAY),
+            delete: () => deleteCapsule(journal, id),
+            async fail() {
+              const { read } = journal;
+              const failing = jest
+                .spyOn(journal, 'read')
+                .mockImplementationOnce(work =>
+                  read(work).then(() => Promise.reject(new Error('Busy')))
+                );
+              await expect(pages.first(20)).rejects.toThrow('Busy');
+              failing.mockRestore();
+            }
+          }[kind]();
+          if (count === null) continue;
+          expect(await pages.first(count)).toEqual(
+            await listUnopened(journal, { limit: count })
+          );
+        }
+      }),
+      { ...SEEDED, numRuns: 20 }
+    );
   });
 });
 

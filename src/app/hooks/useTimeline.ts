@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import type { Capsule } from '../lib/capsules/capsules';
 import { dayOf } from '../lib/time/days';
 import { type Overview, readOverview } from '../lib/timeline/overview';
@@ -24,7 +24,6 @@ export function useTimeline(): Loaded<Timeline> {
   const today = useNow(dayOf);
   const pages = useMemo(() => createUnopenedPages(journal), [journal]);
   const [count, setCount] = useState(FIRST_PAGE);
-  useEffect(() => journal.onChange('records', pages.forget), [journal, pages]);
 
   return useRecords(
     useCallback(async () => {

@@ -4,8 +4,8 @@ import { type FailureCode, failureCode } from '../failure';
 import { pace } from '../job';
 import type { Journal } from '../journal/journal';
 import type { Unsubscribe } from '../services/clock';
+import { changeLogFor } from '../storage/changeLog';
 import { createBacklog } from './backlog';
-import { startChangeLog, takeChanges } from './changeLog';
 import { addLetters, type Entry, readEntries } from './entries';
 import { keepEntries, NO_ENTRIES, type Orders, withEntries } from './orders';
 
@@ -29,6 +29,8 @@ const LETTERS_PER_PAGE = 50;
 
 /** After the first page, the list is redrawn this often while more arrives. */
 const PUBLISH_MS = 200;
+
+const changeLog = changeLogFor('collection');
 
 function createCollection(journal: Journal): Collection {
   const { clock, system } = journal.services;
@@ -55,9 +57,9 @@ function createCollection(journal: Journal): Collection {
   };
 
   const readLog = async (): Promise<void> => {
-    if (log === 'unstarted') await journal.read(startChangeLog);
+    if (log === 'unstarted') await journal.read(changeLog.start);
     log = 'read';
-    const ids = await journal.read(takeChanges);
+    const ids = await journal.read(changeLog.take);
     if (ids.length === 0) return;
     const changed = new Set(ids);
     const unchanged = (entry: Entry): boolean => !changed.has(entry.capsule.id);
