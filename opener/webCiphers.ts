@@ -9,6 +9,20 @@ const decoder = new TextDecoder();
 export const unshared = (bytes: Uint8Array): Uint8Array<ArrayBuffer> =>
   bytes as Uint8Array<ArrayBuffer>;
 
+/** Importing a key takes as long as decrypting a title with it. */
+const importedKeys = new WeakMap<Uint8Array, Promise<CryptoKey>>();
+
+function importKey(key: Uint8Array): Promise<CryptoKey> {
+  const imported =
+    importedKeys.get(key) ??
+    crypto.subtle.importKey('raw', unshared(key), 'AES-GCM', false, [
+      'encrypt',
+      'decrypt'
+    ]);
+  importedKeys.set(key, imported);
+  return imported;
+}
+
 async function runGcm(
   direction: 'encrypt' | 'decrypt',
   { key, nonce, associatedData }: GcmParams,
@@ -20,9 +34,7 @@ async function runGcm(
       iv: unshared(nonce),
       additionalData: unshared(associatedData)
     },
-    await crypto.subtle.importKey('raw', unshared(key), 'AES-GCM', false, [
-      direction
-    ]),
+    await importKey(key),
     unshared(input)
   );
   return new Uint8Array(output);

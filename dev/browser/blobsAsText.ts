@@ -1,6 +1,5 @@
 // expo-sqlite's web build gives each BLOB as a view of SQLite's own memory, so
 // one row overwrites the one before. Text is copied, so BLOBs travel as text.
-import { Buffer } from 'buffer';
 import type { SqlConnection, SqlValue } from '~/app/lib/services/sql';
 
 const encode = (column: string): string =>
@@ -10,21 +9,27 @@ const encode = (column: string): string =>
 function decode(value: SqlValue): SqlValue {
   if (typeof value !== 'string') return value;
   const text = value.slice(1);
-  return value[0] === 'b' ? new Uint8Array(Buffer.from(text, 'hex')) : text;
+  return value[0] === 'b' ? Uint8Array.fromHex(text) : text;
 }
 
-export const withBlobsAsText =
-  ({ query }: SqlConnection): SqlConnection['query'] =>
-  async (statement, params) => {
+export function withBlobsAsText({
+  query
+}: SqlConnection): SqlConnection['query'] {
+  const widths = new Map<string, number>();
+  return async (statement, params) => {
     if (!/^\s*(select|with)\b/i.test(statement))
       return query(statement, params);
-    // One row of nulls, as wide as the result.
-    const [nulls = []] = await query(
-      `SELECT result.* FROM (SELECT 1)
-        LEFT JOIN (SELECT * FROM (${statement}) LIMIT 0) AS result`,
-      params
-    );
-    const columns = nulls.map((_, index) => `column${index}`);
+    let length = widths.get(statement);
+    if (length === undefined) {
+      // One row of nulls, as wide as the result.
+      const [nulls = []] = await query(
+        `SELECT result.* FROM (SELECT 1)
+          LEFT JOIN (SELECT * FROM (${statement}) LIMIT 0) AS result`,
+        params
+      );
+      widths.set(statement, (length = nulls.length));
+    }
+    const columns = Array.from({ length }, (_, index) => `column${index}`);
     const rows = await query(
       `WITH result (${columns.join()}) AS (${statement})
         SELECT ${columns.map(encode).join()} FROM result`,
@@ -32,3 +37,4 @@ export const withBlobsAsText =
     );
     return rows.map(row => row.map(decode));
   };
+}

@@ -32,7 +32,10 @@ export function pace(
   };
 }
 
-/** Maps items in order, without stalling the screen on a long list. */
+/** Their waits overlap, and together they still take less than a frame. */
+const AT_ONCE = 10;
+
+/** Maps items a few at a time, without stalling the screen on a long list. */
 export async function mapPaced<Item, Result>(
   services: Pick<Services, 'clock' | 'system'>,
   items: Item[],
@@ -40,9 +43,10 @@ export async function mapPaced<Item, Result>(
 ): Promise<Result[]> {
   const step = pace(services, items.length);
   const results: Result[] = [];
-  for (const item of items) {
-    results.push(await map(item));
-    await step(1);
+  while (results.length < items.length) {
+    const batch = items.slice(results.length, results.length + AT_ONCE);
+    results.push(...(await Promise.all(batch.map(item => map(item)))));
+    await step(batch.length);
   }
   return results;
 }
