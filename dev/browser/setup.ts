@@ -13,7 +13,7 @@ import {
 import { createHandset, type Handset } from '../handset/handset';
 import { tapAlert } from '../handset/notifier';
 import { addSamples } from '../samples/samples';
-import { SAMPLE_SIZES } from '../samples/sizes';
+import { SAMPLE_SIZES, type SamplePlan } from '../samples/sizes';
 import { fileAt, namesIn, removeAt } from './opfs';
 import { photograph } from './pictures';
 import { type Setup, SETUP_KEY } from './storage';
@@ -51,6 +51,11 @@ const DAMAGES: Record<
     run(journal, sql.raw(`PRAGMA user_version = ${MIGRATIONS.length + 1}`))
 };
 
+function planOf(samples: NonNullable<Setup['samples']>): SamplePlan {
+  if (typeof samples === 'string') return SAMPLE_SIZES[samples];
+  return typeof samples === 'number' ? { count: samples } : samples;
+}
+
 async function setUpJournal(
   handset: Handset,
   journal: Journal,
@@ -59,11 +64,7 @@ async function setUpJournal(
   const isNamedSize = typeof samples === 'string';
   if (samples !== undefined) {
     await startOver(journal);
-    await addSamples(
-      journal,
-      isNamedSize ? SAMPLE_SIZES[samples] : { count: samples },
-      photograph
-    );
+    await addSamples(journal, planOf(samples), photograph);
   }
   const premium = plan.premium ?? (isNamedSize || undefined);
   if (premium !== undefined) {

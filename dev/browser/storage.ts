@@ -1,5 +1,5 @@
 // What the simulated phone keeps in localStorage. Browser tests write it too.
-import type { SampleSize } from '../samples/sizes';
+import type { SamplePlan, SampleSize } from '../samples/sizes';
 
 export const HANDSET_KEY = 'amberpost.handset';
 export const SETUP_KEY = 'amberpost.setup';
@@ -18,6 +18,6 @@ export interface Setup {
    * Replaces every record. A named size brings premium, unless that is set
    * above. A number gives that many text capsules, half of them opened.
    */
-  samples?: SampleSize | number;
+  samples?: SampleSize | SamplePlan | number;
   damage?: 'unreadableDatabase' | 'newerDatabase' | 'storedFile';
 }

@@ -60,7 +60,7 @@ export class Phone {
       permissions: { ...createHandset().get().permissions, ...permissions },
       ...changes
     };
-    const setup: Setup = {
+    const setup = {
       now: new Date(now).getTime(),
       premium,
       biometricLock,
