@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type Look, ProgressBar } from '~/common/ui';
 import { useNow } from '../hooks/useNow';
 import { waitProgress } from '../lib/time/countdown';
 
 /** How much of a wait has passed. It redraws once for each percent. */
-export default function WaitBar({
+function WaitBar({
   from,
   until,
   hue
@@ -22,3 +22,5 @@ export default function WaitBar({
     />
   );
 }
+
+export default memo(WaitBar);

@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ColorToken } from '../palette';
 import { useTheme } from '../theme';
@@ -7,7 +7,7 @@ import { useTheme } from '../theme';
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
 /** Decoration: the control or text beside it carries the meaning. */
-export default function Icon({
+function Icon({
   name,
   size = 20,
   tone = 'primary'
@@ -23,3 +23,5 @@ export default function Icon({
     </View>
   );
 }
+
+export default memo(Icon);

@@ -21,6 +21,8 @@ function Cell({ onLayout, ...props }: ViewProps): ReactElement {
 /** A screen's long list. It mounts only the rows in view, and reuses them. */
 export default function List<Item>({
   clearance = 24,
+  // As on a phone. In a browser the library's default is twice as far.
+  drawDistance = 250,
   ...props
 }: FlashListProps<Item> & {
   ref?: Ref<FlashListRef<Item>>;
@@ -32,6 +34,7 @@ export default function List<Item>({
       <FlashList
         CellRendererComponent={Cell}
         ItemSeparatorComponent={Gap}
+        drawDistance={drawDistance}
         keyboardShouldPersistTaps="handled"
         // A row added at the top should appear, not push in above the view.
         maintainVisibleContentPosition={{ disabled: true }}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Text from './Text';
 
@@ -10,7 +10,7 @@ const MODES = {
 } as const;
 
 /** A short status, such as Ready. */
-export default function Tag({
+function Tag({
   label,
   mode = 'tinted'
 }: {
@@ -26,3 +26,5 @@ export default function Tag({
     </View>
   );
 }
+
+export default memo(Tag);

@@ -25,6 +25,9 @@ import { activeChoices } from './filterChoices';
 import ListControls from './ListControls';
 import SearchField from './SearchField';
 
+/** A keystroke redraws every mounted row, so those out of view wait for a scroll. */
+const TYPING_DRAW_DISTANCE = 20;
+
 const idOf = (entry: Entry): string => entry.capsule.id;
 
 /** The list of capsules, under its search, filters and sort. */
@@ -40,6 +43,7 @@ export default function CapsuleFinder({
   const { orders, reading } = snapshot;
   const menu = useCapsuleMenu();
   const [typed, setTyped] = useState('');
+  const [typing, setTyping] = useState(false);
   const [filters, setFilters] = useState(NO_FILTERS);
   const [sort, setSort] = useState<Sort>('newest');
 
@@ -63,6 +67,7 @@ export default function CapsuleFinder({
   const handleType = (text: string): void => {
     if (typed === '') onSearch();
     setTyped(text);
+    setTyping(true);
   };
   const handleClear = (): void => {
     setTyped('');
@@ -85,6 +90,10 @@ export default function CapsuleFinder({
         renderItem={({ item }) => (
           <EntryRow {...item} words={words} menu={menu} />
         )}
+        {...(typing && { drawDistance: TYPING_DRAW_DISTANCE })}
+        onScroll={({ nativeEvent }) => {
+          if (nativeEvent.contentOffset.y > 0) setTyping(false);
+        }}
         onScrollBeginDrag={Keyboard.dismiss}
         ListHeaderComponent={
           <ListControls

@@ -15,6 +15,9 @@ const CONTEXT_AFTER = 55;
 const PART_WORD_BEFORE = /^\S{0,15}\s/;
 const PART_WORD_AFTER = /\s\S{0,15}$/;
 
+/** Characters that fold one for one, so that a run of them is a single step. */
+const PLAIN_RUN = /[ -~]+(?=[ -~]|$)/y;
+
 /** Splits a short text at every match of the folded `words`. */
 export function markWords(text: string, words: string[]): Piece[] {
   const folded = fold(text);
@@ -28,14 +31,17 @@ export function markWords(text: string, words: string[]): Piece[] {
 
   const pieces: Piece[] = [];
   for (let start = 0, offset = 0; start < text.length;) {
-    const character = text.slice(start, boundaryFrom(text, start + 1));
-    const { length } = fold(character);
+    PLAIN_RUN.lastIndex = start;
+    const plain = PLAIN_RUN.exec(text)?.[0].length ?? 1;
+    const edge = hits.indexOf(hits[offset] ? 0 : 1, offset);
+    const stride = edge < 0 ? plain : Math.min(plain, edge - offset);
+    const part = text.slice(start, boundaryFrom(text, start + stride));
+    const { length } = fold(part);
     const marked = hits.subarray(offset, offset + length).includes(1);
     const last = pieces.at(-1);
-    if (last && (last.marked === marked || length === 0))
-      last.text += character;
-    else pieces.push({ text: character, marked });
-    start += character.length;
+    if (last && (last.marked === marked || length === 0)) last.text += part;
+    else pieces.push({ text: part, marked });
+    start += part.length;
     offset += length;
   }
   return pieces;
