@@ -27,5 +27,9 @@ export function createI18n(languages: string[]): i18n {
     interpolation: { escapeValue: false }
   });
   void instance.init();
+  // i18next's own makes and keeps a native formatter for every new value, which
+  // under a letter's counter is two for each keystroke.
+  const numbers = new Intl.NumberFormat(instance.language);
+  instance.services.formatter?.add('number', value => numbers.format(value));
   return instance;
 }
