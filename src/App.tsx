@@ -2,7 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider
+} from 'react-native-safe-area-context';
 import { JournalProvider } from './app/contexts/JournalContext';
 import { LocaleProvider } from './app/contexts/LocaleContext';
 import { LockProvider } from './app/contexts/LockContext';
@@ -45,7 +48,7 @@ function Launcher(): ReactElement {
 
 export default function App(handed: Handed): ReactElement {
   return (
-    <SafeAreaProvider>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <GestureHandlerRootView>
         <KeyboardProvider>
           <ThemeProvider>
