@@ -10,6 +10,11 @@ const STAND_INS = {
   message: 'Only a dev entry hands in stand-ins.'
 };
 const NODE = { regex: '^node:', message: 'A phone has no Node.' };
+const ALL_DATE_FNS = {
+  regex: '^date-fns$',
+  allowTypeImports: true,
+  message: 'Metro would ship all of it. Import date-fns/<function>.'
+};
 const DEVICE = {
   regex: '(^~|\\.)/device(/|$)',
   message: 'Only an entry point chooses implementations.'
@@ -29,7 +34,7 @@ const forbid = (files, ...patterns) => ({
   rules: {
     'no-restricted-imports': [
       'error',
-      { patterns: [STAND_INS, NODE, ...patterns] }
+      { patterns: [STAND_INS, NODE, ALL_DATE_FNS, ...patterns] }
     ]
   }
 });

@@ -13,7 +13,9 @@
   <body translate="no">
     <noscript>
       <p>Open this page in a web browser with JavaScript turned on.</p>
-      <p lang="es">Abre esta página en un navegador con JavaScript activado.</p>
+      <p lang="es">
+        Abre esta p&aacute;gina en un navegador con JavaScript activado.
+      </p>
     </noscript>
     <!-- script -->
   </body>

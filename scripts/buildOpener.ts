@@ -29,7 +29,12 @@ const hashOf = (text: string): string =>
   `'sha256-${createHash('sha256').update(text).digest('base64')}'`;
 
 export function buildOpener(): string {
-  const script = bundle('main.ts');
+  // Hermes stores a string at twice the size unless all of it is ASCII, and
+  // esbuild leaves the letters in regular expressions as they are.
+  const script = bundle('main.ts').replace(
+    /[\u0080-\uFFFF]/g,
+    letter => `\\u${letter.charCodeAt(0).toString(16).padStart(4, '0')}`
+  );
   const style = [
     variables(PALETTES.light),
     `@media (prefers-color-scheme:dark){${variables(PALETTES.dark)}}`,

@@ -8,6 +8,10 @@ const root = path.join(__dirname, '..');
 module.exports = entryFolder => {
   const config = getDefaultConfig(entryFolder);
   config.watchFolders = [root];
+  // A module is evaluated when it is first used, not before the first frame.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true }
+  });
   // In a browser, expo-sqlite is SQLite compiled to WebAssembly.
   config.resolver.assetExts.push('wasm');
   // unzipit names this module of Node's, which it loads only under Node.

@@ -1,7 +1,8 @@
 import SystemPicker, {
   DateTimePickerAndroid
 } from '@react-native-community/datetimepicker';
-import { set, startOfDay } from 'date-fns';
+import { set } from 'date-fns/set';
+import { startOfDay } from 'date-fns/startOfDay';
 import { type ReactElement, useEffect } from 'react';
 import { Platform } from 'react-native';
 import type { DateTimePickerProps } from '~/app/nativeViews';

@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import { writeOpenerFile } from '~/app/lib/backup/openerFile';
+import shipped from '../../assets/generated/opener.json';
 import { createPhone } from '../support/phone';
 
 test('the app writes out the whole opener page, and can remove it', async () => {
@@ -11,4 +12,10 @@ test('the app writes out the whole opener page, and can remove it', async () => 
   expect(page.slice(-50)).toMatch(/<\/script>\s*<\/body>\s*<\/html>\n$/);
   await file.remove();
   expect(phone.filesIn()).toEqual([]);
+});
+
+test('the page is ASCII, which Hermes stores in one byte a letter', () => {
+  expect(Buffer.byteLength(shipped)).toBe(shipped.length);
+  // `import { z }` in the reader would add all of zod: 370 kB.
+  expect(shipped.length).toBeLessThan(900_000);
 });

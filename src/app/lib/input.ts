@@ -1,4 +1,6 @@
-import { z } from 'zod';
+// What launch loads takes zod by name and uses it only inside functions, so
+// that zod itself waits for the first form.
+import { string, type ZodString, type ZodType } from 'zod';
 import { Failure, type FailureCode } from './failure';
 
 const SURROGATE_PAIRS = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
@@ -18,18 +20,18 @@ export const because = (code: FailureCode): { error: FailureCode } => ({
 export const MAX_TITLE_LENGTH = 80;
 
 /** One line: pasted line breaks and tabs become spaces. */
-export const titleRule = z
-  .string()
-  .overwrite(title => title.replace(/[\p{Cc}\u2028\u2029]+/gu, ' ').trim())
-  .refine(title => !isBlank(title), because('titleEmpty'))
-  .refine(
-    title => textLength(title) <= MAX_TITLE_LENGTH,
-    because('titleTooLong')
-  );
+export const titleRule = (): ZodString =>
+  string()
+    .overwrite(title => title.replace(/[\p{Cc}\u2028\u2029]+/gu, ' ').trim())
+    .refine(title => !isBlank(title), because('titleEmpty'))
+    .refine(
+      title => textLength(title) <= MAX_TITLE_LENGTH,
+      because('titleTooLong')
+    );
 
 /** Applies a form's rules where its data is stored. */
 export function enforce<Output>(
-  rules: z.ZodType<Output>,
+  rules: ZodType<Output>,
   input: unknown
 ): Output {
   const result = rules.safeParse(input, { error: () => 'unexpected' });

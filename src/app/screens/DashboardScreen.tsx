@@ -1,4 +1,6 @@
-import { getDate, isSameDay, startOfMinute } from 'date-fns';
+import { getDate } from 'date-fns/getDate';
+import { isSameDay } from 'date-fns/isSameDay';
+import { startOfMinute } from 'date-fns/startOfMinute';
 import { type ReactElement, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

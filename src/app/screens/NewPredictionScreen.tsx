@@ -49,7 +49,7 @@ export default function NewPredictionScreen({
   const offerAlerts = useOfferAlerts();
   const toast = useToast();
   const form = useForm<PredictionFields>({
-    resolver: zodResolver(predictionRules),
+    resolver: (...input) => zodResolver(predictionRules())(...input),
     defaultValues: {
       statement: '',
       category: 'personal',

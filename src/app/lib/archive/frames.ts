@@ -1,6 +1,6 @@
 // What an .amberpost file holds. docs/format.md specifies it. Decoding gives
 // instants in milliseconds, and both directions drop unknown fields.
-import { z } from 'zod';
+import * as z from 'zod';
 import { CATEGORIES } from '../capsules/categories';
 import { MAX_BODY_LENGTH } from '../capsules/rules';
 import { isBlank, MAX_TITLE_LENGTH, textLength } from '../input';
@@ -102,7 +102,7 @@ export const contentFrame = z.discriminatedUnion('frame', [
     projectId: id,
     role: z.enum(PHOTO_ROLES),
     addedAt: time,
-    adjustment: adjustmentRule.nullable()
+    adjustment: adjustmentRule().nullable()
   }),
   z
     .object({

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { because, textLength } from '../input';
 
 const MIN_PASSPHRASE_LENGTH = 8;

@@ -1,5 +1,5 @@
 // The one writer of the .amberpost file, for backups and exports alike.
-import { z } from 'zod';
+import * as z from 'zod';
 import { type ByteSink, utf8 } from '../bytes/streams';
 import { type Envelope, seal } from '../codec/codec';
 import { Failure } from '../failure';

@@ -1,6 +1,14 @@
-import { add, type Duration } from 'date-fns';
+import type { Duration } from 'date-fns';
+import { add } from 'date-fns/add';
 import { millisecondsInMinute } from 'date-fns/constants';
-import { z } from 'zod';
+import {
+  enum as oneOf,
+  number,
+  object,
+  string,
+  type ZodNumber,
+  type ZodType
+} from 'zod';
 import { because, isBlank, textLength, titleRule } from '../input';
 import { CATEGORIES, type Category } from './categories';
 
@@ -41,9 +49,8 @@ export interface CapsuleFields {
   body: string;
 }
 
-export const unlockRule = (now: number): z.ZodNumber =>
-  z
-    .number()
+export const unlockRule = (now: number): ZodNumber =>
+  number()
     .min(now + millisecondsInMinute, because('dateTooSoon'))
     .max(LATEST_UNLOCK, because('dateTooFar'));
 
@@ -51,14 +58,13 @@ export const unlockRule = (now: number): z.ZodNumber =>
 export const capsuleRules = (
   now: number,
   attachmentCount: number
-): z.ZodType<CapsuleFields, CapsuleFields> =>
-  z.object({
-    templateId: z.string().nullable(),
-    title: titleRule,
-    category: z.enum(CATEGORIES),
+): ZodType<CapsuleFields, CapsuleFields> =>
+  object({
+    templateId: string().nullable(),
+    title: titleRule(),
+    category: oneOf(CATEGORIES),
     unlockAt: unlockRule(now),
-    body: z
-      .string()
+    body: string()
       .refine(
         body => textLength(body) <= MAX_BODY_LENGTH,
         because('bodyTooLong')

@@ -1,4 +1,4 @@
-import { getDaysInMonth } from 'date-fns';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { daysInWeek } from 'date-fns/constants';
 import type { Region } from '../services/system';
 

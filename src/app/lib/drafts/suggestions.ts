@@ -1,4 +1,5 @@
-import { add, startOfMinute } from 'date-fns';
+import { add } from 'date-fns/add';
+import { startOfMinute } from 'date-fns/startOfMinute';
 import { daysInYear, monthsInYear } from 'date-fns/constants';
 import { type CapsuleFields, presetAfter } from '../capsules/rules';
 import { isTemplateId, TEMPLATES } from '../capsules/templates';

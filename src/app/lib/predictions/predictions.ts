@@ -30,7 +30,7 @@ export const createPrediction = (
   input: PredictionFields
 ): Promise<Pick<Prediction, 'id' | 'revealAt'>> =>
   journal.write('records', async db => {
-    const { statement, years, ...fields } = enforce(predictionRules, input);
+    const { statement, years, ...fields } = enforce(predictionRules(), input);
     await requirePremium(db);
     const id = journal.services.ciphers.randomId();
     const createdAt = journal.services.clock.now();

@@ -1,4 +1,4 @@
-import { setHours } from 'date-fns';
+import { setHours } from 'date-fns/setHours';
 import { millisecondsInHour } from 'date-fns/constants';
 import type { Settings } from '../settings/settings';
 import { dayStart } from '../time/days';

@@ -1,4 +1,5 @@
-import { getYear, lightFormat } from 'date-fns';
+import { getYear } from 'date-fns/getYear';
+import { lightFormat } from 'date-fns/lightFormat';
 
 export interface TimeOfDay {
   hour: number;

@@ -1,4 +1,5 @@
-import { formatISO, parseISO } from 'date-fns';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
 
 /** The local calendar day of an instant, as YYYY-MM-DD. */
 export const dayOf = (instant: number | Date): string =>

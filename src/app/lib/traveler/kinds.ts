@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { number, object, type ZodType } from 'zod';
 
 export const PROJECT_TYPES = [
   'fitness',
@@ -29,9 +29,10 @@ export interface Adjustment {
   degrees: number;
 }
 
-export const adjustmentRule: z.ZodType<Adjustment, Adjustment> = z.object({
-  x: z.number(),
-  y: z.number(),
-  scale: z.number().positive(),
-  degrees: z.number()
-});
+export const adjustmentRule = (): ZodType<Adjustment, Adjustment> =>
+  object({
+    x: number(),
+    y: number(),
+    scale: number().positive(),
+    degrees: number()
+  });

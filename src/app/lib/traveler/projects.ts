@@ -208,7 +208,7 @@ export const setAdjustment = (
   journal.write('records', async db => {
     const changed = await db
       .update(projectPhotos)
-      .set({ adjustment: enforce(adjustmentRule.nullable(), adjustment) })
+      .set({ adjustment: enforce(adjustmentRule().nullable(), adjustment) })
       .where(photoIs(projectId, 'after'))
       .returning({ id: projectPhotos.id });
     if (changed.length === 0) throw new Failure('notFound');

@@ -1,12 +1,10 @@
-import {
-  add,
-  differenceInCalendarDays,
-  differenceInCalendarMonths,
-  type Duration,
-  monthsToYears
-} from 'date-fns';
+import type { Duration } from 'date-fns';
+import { add } from 'date-fns/add';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
+import { monthsToYears } from 'date-fns/monthsToYears';
 import { monthsInYear } from 'date-fns/constants';
-import { z } from 'zod';
+import { enum as oneOf, iso, object, type ZodType } from 'zod';
 import { because, titleRule } from '../input';
 import { dayOf, dayStart } from '../time/days';
 import { type PhotoRole, PROJECT_TYPES, type ProjectType } from './kinds';
@@ -19,18 +17,18 @@ export interface ProjectFields {
   targetDate: string;
 }
 
-export const targetRule = (now: number): z.ZodType<string, string> =>
-  z.iso
+export const targetRule = (now: number): ZodType<string, string> =>
+  iso
     .date(because('dateTooFar'))
     .refine(day => day >= dayOf(now), because('dayInPast'));
 
 /** Checked by the form, and again where the project is stored. */
 export const projectRules = (
   now: number
-): z.ZodType<ProjectFields, ProjectFields> =>
-  z.object({
-    title: titleRule,
-    type: z.enum(PROJECT_TYPES),
+): ZodType<ProjectFields, ProjectFields> =>
+  object({
+    title: titleRule(),
+    type: oneOf(PROJECT_TYPES),
     targetDate: targetRule(now)
   });
 
@@ -38,8 +36,8 @@ export const projectRules = (
 export const photoDayRule = (
   now: number,
   other: { role: PhotoRole; addedAt: number } | undefined
-): z.ZodType<string, string> =>
-  z.iso
+): ZodType<string, string> =>
+  iso
     .date(because('dayInFuture'))
     .refine(day => day <= dayOf(now), because('dayInFuture'))
     .refine(day => {
