@@ -71,7 +71,7 @@ async function choose(media) {
 it('shows what Time Traveler is before the Paywall', async () => {
   await updateSettings(journal, { premium: false });
   await openTraveler();
-  expect(await heading('See how far you came')).toBeOnTheScreen();
+  expect(await heading('See how far you’ve come')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'New project' })).toBeNull();
 });
 
