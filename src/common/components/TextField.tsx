@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, type Ref, useContext } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { CurtainContext } from '../contexts/CurtainContext';
 import { useTheme } from '../theme';
 import Field from './Field';
@@ -26,6 +26,7 @@ export default function TextField({
         className={`min-h-12 rounded-md border bg-card px-3 py-2.5 text-[1rem] text-ink ${error ? 'border-danger' : 'border-line'} ${className}`}
         placeholderTextColor={colors.hint}
         cursorColor={colors.primary}
+        selectionColor={Platform.select({ ios: colors.primary })}
         autoComplete="off"
         importantForAutofill="no"
         textAlignVertical={props.multiline ? 'top' : 'center'}

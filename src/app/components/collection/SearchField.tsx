@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 import { Icon, IconButton, useTheme } from '~/common/ui';
 import { useLock } from '../../hooks/useLock';
 
@@ -26,6 +26,7 @@ export default function SearchField({
           placeholder={t('capsules.search.hint')}
           placeholderTextColor={colors.hint}
           cursorColor={colors.primary}
+          selectionColor={Platform.select({ ios: colors.primary })}
           autoCapitalize="none"
           autoComplete="off"
           autoCorrect={false}
