@@ -22,7 +22,7 @@
 }
 
 /* On a phone, `maxFontSizeMultiplier` limits how far titles grow. */
-.font-title {
+.font-title:not([style*='font-size']) {
   zoom: var(--title-zoom);
 }
 

@@ -1,5 +1,6 @@
 export { adjustable } from './adjustable';
 export { default as Button } from './components/Button';
+export { default as ButtonRow } from './components/ButtonRow';
 export { default as Card } from './components/Card';
 export { default as Chip, ChipGroup } from './components/Chip';
 export { default as ChoiceField } from './components/ChoiceField';

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button } from '~/common/ui';
+import { Button, ButtonRow } from '~/common/ui';
 import { useDeleteCapsule } from '../hooks/useDeleteCapsule';
 import { useExportCapsule } from '../hooks/useExportCapsule';
 import type { Capsule } from '../lib/capsules/capsules';
@@ -16,21 +15,21 @@ export default function ExportOrDelete({
   const exportCapsule = useExportCapsule();
   const deleteCapsule = useDeleteCapsule();
   return (
-    <View className="flex-row flex-wrap gap-3">
+    <ButtonRow>
       <Button
         mode="tinted"
         icon="export-variant"
         label={t('backup.export.action')}
-        className="grow"
+
         onPress={() => exportCapsule(capsule)}
       />
       <Button
         mode="warning"
         icon="trash-can-outline"
         label={t('common.delete')}
-        className="grow"
+
         onPress={() => deleteCapsule(capsule)}
       />
-    </View>
+    </ButtonRow>
   );
 }

@@ -27,12 +27,18 @@ export default function JobSheet({
     showProgress: share => setPercent(Math.floor(share * 100))
   }));
   return (
-    <Sheet compact title={title} icon="timer-sand">
+    <Sheet
+      compact
+      title={title}
+      icon="timer-sand"
+      actions={
+        <Button mode="tinted" label={t('common.cancel')} onPress={onCancel} />
+      }
+    >
       <ProgressRing share={percent / 100} label={title} />
       <Text variant="secondary" tone="muted" className="text-center">
         {t('common.keepOpen')}
       </Text>
-      <Button mode="tinted" label={t('common.cancel')} onPress={onCancel} />
     </Sheet>
   );
 }

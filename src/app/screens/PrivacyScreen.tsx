@@ -14,6 +14,8 @@ import {
 } from '~/common/ui';
 import type catalogue from '~/i18n-locales/en/privacy';
 import { FEATURE_LOOKS } from '../components/featureLooks';
+import { useServices } from '../hooks/useServices';
+import type { System } from '../lib/services/system';
 
 interface Section {
   name: keyof typeof catalogue.sections;
@@ -21,7 +23,8 @@ interface Section {
   points: [keyof typeof catalogue.points, IconName][];
 }
 
-const SECTIONS: Section[] = [
+/** Each system hears only of itself, as the App Store requires. */
+const sectionsOn = (os: System['os']): Section[] => [
   {
     name: 'protected',
     hue: 'green',
@@ -45,15 +48,13 @@ const SECTIONS: Section[] = [
   {
     name: 'moving',
     hue: 'blue',
-    points: [
-      ['iphone', 'apple'],
-      ['android', 'android']
-    ]
+    points: [[os === 'ios' ? 'iphone' : 'android', 'cellphone-arrow-down']]
   }
 ];
 
 export default function PrivacyScreen(): ReactElement {
   const { t } = useTranslation();
+  const { system } = useServices();
   return (
     <Screen title={t('privacy.title')}>
       <ScrollBody>
@@ -63,7 +64,7 @@ export default function PrivacyScreen(): ReactElement {
           </Text>
           <Text tone="white">{t('privacy.summary')}</Text>
         </ColorCard>
-        {SECTIONS.map(({ name, hue, points }) => (
+        {sectionsOn(system.os).map(({ name, hue, points }) => (
           <View key={name} className="gap-2">
             <SectionTitle>{t(`privacy.sections.${name}`)}</SectionTitle>
             <Card>

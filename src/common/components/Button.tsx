@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useContext } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useTheme } from '../theme';
+import { InButtonRow } from './ButtonRow';
 import Icon, { type IconName } from './Icon';
 import Text from './Text';
 import Touchable, { type TouchableProps } from './Touchable';
@@ -30,9 +31,10 @@ export default function Button({
 }): ReactElement {
   const { colors } = useTheme();
   const { box, tone } = MODES[mode];
+  const width = useContext(InButtonRow) ? 'grow px-3' : 'px-5';
   return (
     <Touchable
-      className={`max-w-full flex-row items-center justify-center gap-2 rounded-lg px-5 py-3 ${box} ${className}`}
+      className={`max-w-full flex-row items-center justify-center gap-2 rounded-lg py-3 ${width} ${box} ${className}`}
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}

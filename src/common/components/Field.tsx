@@ -18,8 +18,8 @@ export default function Field({
 }): ReactElement {
   return (
     <View className="gap-2 pt-2" {...props}>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-        <Text variant="label" tone="muted" className="shrink">
+      <View className="flex-row flex-wrap items-center justify-end gap-x-2">
+        <Text variant="label" tone="muted" className="shrink grow">
           {label}
         </Text>
         {right}

@@ -120,19 +120,20 @@ export function SwitchRow({
       className={ROW}
       onPress={() => onChange(!value)}
     >
-      <RowContent {...row} />
-      <View className="h-8 w-16">
-        <Concealed when>
-          <View className="flex-1 flex-row items-center justify-end">
-            <Switch
-              value={value}
-              thumbColor={colors.white}
-              trackColor={{ false: colors.hint, true: HUES.amber.deep }}
-              {...{ activeThumbColor: colors.white }}
-            />
-          </View>
-        </Concealed>
-      </View>
+      <RowContent {...row}>
+        <View className="h-8 w-16">
+          <Concealed when>
+            <View className="flex-1 flex-row items-center justify-end">
+              <Switch
+                value={value}
+                thumbColor={colors.white}
+                trackColor={{ false: colors.hint, true: HUES.amber.deep }}
+                {...{ activeThumbColor: colors.white }}
+              />
+            </View>
+          </Concealed>
+        </View>
+      </RowContent>
     </Touchable>
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useContext } from 'react';
+import { type ReactElement, type ReactNode, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -19,6 +19,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { DismissContext } from '../contexts/SheetContext';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { type Hue, HUES } from '../palette';
+import ButtonRow from './ButtonRow';
 import type { IconName } from './Icon';
 import IconButton from './IconButton';
 import Text from './Text';
@@ -50,6 +51,8 @@ export default function Sheet({
   const { top, bottom } = useSafeAreaInsets();
   const typing = useKeyboardState(keyboard => keyboard.isVisible);
   const low = useSafeAreaFrame().height < SHORT_SCREEN || typing || compact;
+  const [room, setRoom] = useState(Infinity);
+  const [needed, setNeeded] = useState(0);
   useAnnouncement(title);
 
   const dragged = useSharedValue(0);
@@ -114,13 +117,20 @@ export default function Sheet({
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
             contentContainerClassName="gap-4 p-4"
+            onLayout={event => setRoom(event.nativeEvent.layout.height)}
+            onContentSizeChange={(_, height) => setNeeded(height)}
           >
             {children}
           </ScrollView>
           {actions && (
-            <View className="flex-row flex-wrap justify-end gap-3 px-4 pb-4 pt-2">
-              {actions}
-            </View>
+            <>
+              {/* The rule shows that the text goes on beneath the buttons. */}
+              <View
+                className="h-px bg-line"
+                style={{ opacity: Number(needed > room + 1) }}
+              />
+              <ButtonRow className="px-4 pb-4 pt-2">{actions}</ButtonRow>
+            </>
           )}
         </View>
       </Animated.View>

@@ -44,7 +44,11 @@ export default function TabBar<Key extends string>({
               {label}
             </Text>
             {count > 0 && (
-              <Text variant="caption" tone="hint">
+              <Text
+                tone="hint"
+                maxFontSizeMultiplier={1.3}
+                style={{ fontSize: 12, lineHeight: 20 }}
+              >
                 {count}
               </Text>
             )}

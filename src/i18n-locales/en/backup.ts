@@ -39,7 +39,7 @@ export default {
     show: 'Show what I type',
     choose:
       'Choose a passphrase of 8 characters or more, and write it down somewhere safe.',
-    info: 'The passphrase is the only key to this file. Amberpost does not keep it, and nobody can recover it: not us, not Apple, not Google.\n\nFour or five unrelated words are easy to remember and hard to guess.',
+    info: 'The passphrase is the only key to this file. Amberpost does not keep it, and nobody can recover it, not even us.\n\nFour or five unrelated words are easy to remember and hard to guess.',
     enter: 'Enter the passphrase that this file was made with.',
     unlockTitle: 'Unlock file',
     unlock: 'Unlock'

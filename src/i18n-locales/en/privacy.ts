@@ -35,7 +35,7 @@ export default {
     },
     shared: {
       title: 'What you share, and your originals',
-      text: 'A photo or letter that you share is no longer encrypted. On Android a shared file’s copy stays in Amberpost’s private cache until the next launch. What you add from your library stays in your library.'
+      text: 'A photo or letter that you share is no longer encrypted. A shared file’s copy can stay in Amberpost’s private cache until the next launch. What you add from your library stays in your library.'
     },
     phone: {
       title: 'Someone who knows your passcode',

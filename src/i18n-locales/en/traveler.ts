@@ -16,10 +16,10 @@ export default {
     title: 'See how far you’ve come',
     pitch:
       'Change is too slow to notice. Take a photo today and another later, then slide between the two.',
-    remind: 'A reminder on the day you choose',
-    ghost: 'The camera shows your first photo as a ghost, so the two line up',
-    share: 'A side-by-side picture to share, with no location in it',
-    private: 'Photos stay encrypted on this phone',
+    remind: 'A reminder on the day you choose.',
+    ghost: 'The camera shows your first photo as a ghost, so the two line up.',
+    share: 'A side-by-side picture to share, with no location in it.',
+    private: 'Photos stay encrypted on this phone.',
     kept: 'Your projects are still yours to finish and share. Starting a new one needs Premium.'
   },
   empty: {

@@ -41,7 +41,7 @@ export default {
     show: 'Mostrar lo que escribo',
     choose:
       'Elige una frase de 8 caracteres o más y anótala en un lugar seguro.',
-    info: 'La frase es la única clave de este archivo. Amberpost no la guarda y nadie puede recuperarla: ni nosotros, ni Apple, ni Google.\n\nCuatro o cinco palabras sin relación son fáciles de recordar y difíciles de adivinar.',
+    info: 'La frase es la única clave de este archivo. Amberpost no la guarda y nadie puede recuperarla, ni siquiera nosotros.\n\nCuatro o cinco palabras sin relación son fáciles de recordar y difíciles de adivinar.',
     enter: 'Escribe la frase con la que se creó este archivo.',
     unlockTitle: 'Abrir archivo',
     unlock: 'Abrir'

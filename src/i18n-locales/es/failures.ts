@@ -4,8 +4,7 @@ export default {
   cancelled: 'Cancelado. No se cambió nada.',
   damaged:
     'Este elemento está dañado y no se puede abrir. Puedes recuperarlo combinando una copia de seguridad.',
-  noSpace:
-    'No hay espacio suficiente. Libera almacenamiento e inténtalo de nuevo.',
+  noSpace: 'No hay espacio suficiente. Libera un poco e inténtalo de nuevo.',
   notFound: 'Esto ya no está en este teléfono.',
   stillLocked: 'Aún no se puede abrir.',
   alreadyOpened: 'Esta cápsula ya se abrió.',

@@ -13,7 +13,7 @@ export default {
   points: {
     encrypted: {
       title: 'Todo lo que escribes o grabas',
-      text: 'Títulos, cartas, borradores, predicciones, fotos, vídeos y notas de voz se cifran con AES-256. La clave está en el almacenamiento seguro del teléfono, así que una copia de los archivos no basta para abrir nada.'
+      text: 'Títulos, cartas, borradores, predicciones, fotos, vídeos y notas de voz se cifran con AES-256. La clave está en el almacén seguro del teléfono, así que una copia de los archivos no basta para abrir nada.'
     },
     lock: {
       title: 'De quien tenga tu teléfono',
@@ -37,7 +37,7 @@ export default {
     },
     shared: {
       title: 'Lo que compartes y tus originales',
-      text: 'Una foto o carta que compartes deja de estar cifrada. En Android, la copia de un archivo compartido queda en la caché privada de Amberpost hasta el siguiente inicio. Lo que añades desde tu galería sigue en tu galería.'
+      text: 'Una foto o carta que compartes deja de estar cifrada. La copia de un archivo compartido puede quedar en la caché privada de Amberpost hasta el siguiente inicio. Lo que añades desde tu galería sigue en tu galería.'
     },
     phone: {
       title: 'Alguien que sepa tu código',

@@ -7,7 +7,7 @@ export default {
   },
   keystoreBusy: {
     title: 'Tu clave no está disponible',
-    text: 'El almacenamiento seguro del teléfono no respondió. No se ha cambiado nada.\n\nVuelve a intentarlo. Si sigue pasando, reinicia el teléfono. No elimines la app: se borrarían también tus cápsulas.'
+    text: 'El almacén seguro del teléfono no respondió. No se ha cambiado nada.\n\nVuelve a intentarlo. Si sigue pasando, reinicia el teléfono. No elimines la app: se borrarían también tus cápsulas.'
   },
   keyLost: {
     title: 'Se perdió la clave de tus cápsulas',

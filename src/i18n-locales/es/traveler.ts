@@ -18,10 +18,10 @@ export default {
     title: 'Mira cuánto has avanzado',
     pitch:
       'Los cambios son tan lentos que no se notan. Haz una foto hoy y otra más adelante, y desliza entre las dos.',
-    remind: 'Un recordatorio el día que elijas',
-    ghost: 'La cámara superpone tu primera foto para que las dos coincidan',
-    share: 'Una imagen con las dos fotos para compartir, sin tu ubicación',
-    private: 'Las fotos se quedan cifradas en este teléfono',
+    remind: 'Un recordatorio el día que elijas.',
+    ghost: 'La cámara superpone tu primera foto para que las dos coincidan.',
+    share: 'Una imagen con las dos fotos para compartir, sin tu ubicación.',
+    private: 'Las fotos se quedan cifradas en este teléfono.',
     kept: 'Puedes terminar y compartir tus proyectos. Para empezar uno nuevo necesitas Premium.'
   },
   empty: {

@@ -4,6 +4,7 @@ import { Button, Sheet, Text, useConfirm } from '~/common/ui';
 import type { Summary } from '../../lib/archive/frames';
 import type { RestoreMode } from '../../lib/backup/restore';
 import type { RecordCounts } from '../../lib/journal/contents';
+import { FEATURE_LOOKS } from '../featureLooks';
 import FileSummary from './FileSummary';
 import { recordsText } from './recordsText';
 
@@ -55,7 +56,7 @@ export default function RestoreSheet({
   return (
     <Sheet
       title={t('backup.restore.title')}
-      icon="backup-restore"
+      {...FEATURE_LOOKS.backup}
       actions={
         <>
           <Button

@@ -1,8 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, Card, Text, useConfirm, useToast } from '~/common/ui';
+import {
+  Button,
+  ButtonRow,
+  Card,
+  Text,
+  useConfirm,
+  useToast
+} from '~/common/ui';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useJournal } from '../../hooks/useJournal';
 import { useRecords } from '../../hooks/useRecords';
@@ -43,9 +49,9 @@ export default function DraftCard(): ReactElement | null {
         {t('create.draft.heading')}
       </Text>
       <DraftSummary draft={draft} />
-      <View className="flex-row flex-wrap justify-end gap-3">
+      <ButtonRow>
         <Button
-          mode="text"
+          mode="warning"
           label={t('create.draft.discard')}
           onPress={handleDiscard}
         />
@@ -53,7 +59,7 @@ export default function DraftCard(): ReactElement | null {
           label={t('create.draft.resume')}
           onPress={() => navigation.navigate(COMPOSE)}
         />
-      </View>
+      </ButtonRow>
     </Card>
   );
 }

@@ -71,6 +71,8 @@ export default function BarChart({
               <Text
                 variant="caption"
                 tone={current ? 'primary' : 'hint'}
+                maxFontSizeMultiplier={1.2}
+                style={{ fontSize: 12, lineHeight: 16 }}
                 className={`text-center ${current ? 'font-bold' : 'font-normal'}`}
               >
                 {labelOf(tally)}

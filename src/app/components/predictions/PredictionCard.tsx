@@ -99,7 +99,7 @@ function PredictionCard({ prediction }: Props): ReactElement {
           size={20}
           tone="hint"
           label={t('predictions.delete.title')}
-          className="-mr-2"
+          className="-ml-3 -mr-2"
           onPress={handleDelete}
         />
       </View>

@@ -1,7 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Sheet, Tag, Text, useSheets, useToast } from '~/common/ui';
+import {
+  Button,
+  ButtonRow,
+  Sheet,
+  Tag,
+  Text,
+  useSheets,
+  useToast
+} from '~/common/ui';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useJournal } from '../../hooks/useJournal';
 import { type Outcome, OUTCOMES } from '../../lib/predictions/kinds';
@@ -23,18 +31,18 @@ function OutcomeButtons({
 }): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <ButtonRow>
       {OUTCOMES.map(outcome => (
         <Button
           key={outcome}
           mode="tinted"
           icon={LOOKS[outcome].icon}
           label={t(`predictions.outcomes.${outcome}`)}
-          className="grow"
+
           onPress={() => onPick(outcome)}
         />
       ))}
-    </View>
+    </ButtonRow>
   );
 }
 

@@ -26,7 +26,7 @@ function Tile({
       className="grow"
       onPress={onPress}
     >
-      <ColorCard compact className="min-h-32 min-w-36 grow" {...look}>
+      <ColorCard compact className="min-h-28 min-w-32 grow" {...look}>
         <Text variant="strong" tone="white" className="max-w-48">
           {title}
         </Text>

@@ -47,7 +47,7 @@ export default function TimelineList({
   const renderEntry = useCallback(
     ({ item }: { item: Entry }): ReactElement =>
       typeof item === 'string' ? (
-        <View className="gap-3 pt-2">
+        <View className="gap-3">
           <SectionTitle>{t(`timeline.sections.${item}`)}</SectionTitle>
           {item === 'ready' && (
             <ReadyStrip next={next} toJudge={toJudge} projects={dueProjects} />

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
-import { Button, FullScreen, IconButton, Text } from '~/common/ui';
+import { Button, ButtonRow, FullScreen, IconButton, Text } from '~/common/ui';
 import type { Pair } from '../../hooks/useMeasuredPhoto';
 import { applyMove, type Move } from '../../lib/traveler/aligning';
 import { stageAspect, UNADJUSTED } from '../../lib/traveler/geometry';
@@ -111,19 +111,19 @@ export default function AlignEditor({
           })}
         </Text>
       </ScrollView>
-      <View className="w-full max-w-content flex-row flex-wrap gap-3 self-center p-4">
+      <ButtonRow className="w-full max-w-content self-center p-4">
         <Button
           mode="tinted"
           label={t('traveler.align.reset')}
-          className="grow"
+
           onPress={() => jumpTo(null)}
         />
         <Button
           label={t('common.save')}
-          className="grow"
+
           onPress={() => onSave(resting)}
         />
-      </View>
+      </ButtonRow>
     </FullScreen>
   );
 }

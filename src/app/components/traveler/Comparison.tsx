@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Text, useSheets, useToast } from '~/common/ui';
+import { Button, ButtonRow, Text, useSheets, useToast } from '~/common/ui';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useJournal } from '../../hooks/useJournal';
 import {
@@ -102,23 +102,23 @@ export default function Comparison({
           <Text variant="secondary" tone="hint" className="text-center">
             {t('traveler.compare.hint')}
           </Text>
-          <View className="flex-row flex-wrap gap-3">
+          <ButtonRow>
             <Button
               mode="tinted"
               icon="crop-rotate"
               label={t('traveler.align.title')}
-              className="grow"
+
               disabled={!pair}
               onPress={handleAlign}
             />
             <Button
               icon="share-variant-outline"
               label={t('common.share')}
-              className="grow"
+
               disabled={!pair}
               onPress={handleShare}
             />
-          </View>
+          </ButtonRow>
         </>
       )}
     </View>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, ErrorText, Icon, Text } from '~/common/ui';
+import { Button, ButtonRow, ErrorText, Icon, Text } from '~/common/ui';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useCamera } from '../../hooks/useCamera';
 import type { Picture } from '../../hooks/useMeasuredPhoto';
@@ -80,12 +80,12 @@ export default function PhotoPicker({
       <ErrorText
         message={picked.failure ? t(`failures.${picked.failure}`) : undefined}
       />
-      <View className="flex-row flex-wrap gap-2">
+      <ButtonRow>
         <Button
           mode="tinted"
           icon="camera-outline"
           label={t('traveler.photo.take')}
-          className="grow"
+
           disabled={camera.denied}
           onPress={() => attempt(handleTake)}
         />
@@ -93,11 +93,11 @@ export default function PhotoPicker({
           mode="tinted"
           icon="image-outline"
           label={t('traveler.photo.choose')}
-          className="grow"
+
           disabled={library.denied}
           onPress={() => attempt(handleChoose)}
         />
-      </View>
+      </ButtonRow>
       <AccessDenied camera={camera.denied} photos={library.denied} />
     </View>
   );

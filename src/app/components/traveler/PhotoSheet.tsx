@@ -50,7 +50,6 @@ export default function PhotoSheet({
       actions={
         <Button
           label={t('traveler.photo.use')}
-          className="grow"
           disabled={!media}
           onPress={() => media && attempt(() => save(media))}
         />
