@@ -1,48 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
-
-function findLayoutFaults() {
-  const MIN_TARGET = 44;
-  const ROLES = 'button checkbox link menuitem radio slider switch tab';
-  const controls = ROLES.split(' ')
-    .map(role => `[role=${role}]`)
-    .concat('a[href]', 'button', 'input', 'select', 'textarea')
-    .join();
-  const app = document.getElementById('root') ?? document.body;
-  const frame = app.getBoundingClientRect();
-  const scrollsSideways = (element: Element | null): boolean =>
-    element !== null &&
-    element !== app &&
-    (['auto', 'scroll'].includes(getComputedStyle(element).overflowX) ||
-      scrollsSideways(element.parentElement));
-
-  const faults: string[] = [];
-  if (document.documentElement.scrollWidth > innerWidth) {
-    faults.push('The page scrolls sideways');
-  }
-  for (const element of app.querySelectorAll('*')) {
-    const isControl = element.matches(controls);
-    const hasText = [...element.childNodes].some(node => node instanceof Text);
-    if (
-      !(isControl || hasText) ||
-      element.closest('[aria-hidden=true], [inert]') ||
-      !element.checkVisibility({ visibilityProperty: true })
-    ) {
-      continue;
-    }
-    const name = element.ariaLabel ?? element.textContent.slice(0, 60);
-    const box = element.getBoundingClientRect();
-    const size = [box.width, box.height].map(Math.round);
-    if (isControl && Math.min(...size) < MIN_TARGET) {
-      faults.push(`"${name}" is only ${size.join(' by ')} points`);
-    }
-    const sticksOut = box.left < frame.left - 1 || box.right > frame.right + 1;
-    if (sticksOut && !scrollsSideways(element.parentElement)) {
-      faults.push(`"${name}" runs off the side of the screen`);
-    }
-  }
-  return faults;
-}
+import { findLayoutFaults, findTextFaults } from './layout';
 
 async function findAxeFaults(page: Page) {
   const { violations } = await new AxeBuilder({ page })
@@ -72,7 +30,8 @@ export async function expectAccessible(page: Page) {
       .poll(
         async () => [
           ...(await findAxeFaults(page)),
-          ...(await page.evaluate(findLayoutFaults))
+          ...(await page.evaluate(findLayoutFaults)),
+          ...(await page.evaluate(findTextFaults))
         ],
         `accessibility in the ${colorScheme} theme`
       )

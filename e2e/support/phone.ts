@@ -225,7 +225,7 @@ export class Phone {
     );
   }
 
-  /** axe in both themes, 44-point controls, and nothing past either side. */
+  /** axe in both themes, 44-point controls, and no word out of place. */
   expectAccessible() {
     return expectAccessible(this.page);
   }

@@ -1,0 +1,20 @@
+// A tour of every screen and sheet. Each leg starts on a new phone.
+import { backups, damage } from './archives';
+import { collection, longTitles, writing } from './capsules';
+import { predictions, traveler } from './extras';
+import { firstLaunch, lockAndRecovery, plans } from './plans';
+
+export { createGuide } from './guide';
+
+export const TOUR = {
+  firstLaunch,
+  writing,
+  collection,
+  longTitles,
+  traveler,
+  predictions,
+  plans,
+  backups,
+  damage,
+  lockAndRecovery
+};
