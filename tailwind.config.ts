@@ -1,6 +1,7 @@
 import nativewind from 'nativewind/preset';
 import type { Config } from 'tailwindcss';
 import defaults from 'tailwindcss/defaultTheme';
+import { CONTENT_WIDTH } from './src/common/layout';
 import { PALETTES } from './src/common/palette';
 
 const fromKeys = (
@@ -30,7 +31,7 @@ export default {
         '3xl': '24px'
       },
       fontFamily: { title: ['Ubuntu-Bold'], mono: ['RobotoMono-Medium'] },
-      maxWidth: { content: '640px' }
+      maxWidth: { content: `${CONTENT_WIDTH}px` }
     }
   }
 } satisfies Config;

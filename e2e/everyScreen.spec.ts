@@ -1,5 +1,11 @@
+import {
+  expectSealed,
+  fillCapsule,
+  pressSeal,
+  startCapsule
+} from './flows/compose';
 import { createGuide, TOUR } from './flows/tour';
-import { test } from './support';
+import { expect, test } from './support';
 
 const PHONES = {
   'a small Android phone, in Spanish, with doubled text': {
@@ -35,3 +41,31 @@ for (const [name, { handset, ...context }] of Object.entries(PHONES)) {
     }
   });
 }
+
+test('no permission is asked before the first capsule is sealed', async ({
+  phone
+}) => {
+  const permissions = async () => (await phone.state()).permissions;
+  const unasked = {
+    camera: 'undecided',
+    microphone: 'undecided',
+    notifications: 'undecided',
+    photos: 'undecided'
+  } as const;
+  await TOUR.firstLaunch(
+    createGuide(phone, {
+      locale: 'en-US',
+      handset: { permissions: unasked },
+      onStop: async () => {}
+    })
+  );
+  await startCapsule(phone);
+  await fillCapsule(phone, { title: 'First words', letter: 'Hello.' });
+  expect(await permissions()).toEqual(unasked);
+
+  await pressSeal(phone);
+  await expectSealed(phone);
+  await expect
+    .poll(permissions)
+    .toEqual({ ...unasked, notifications: 'granted' });
+});

@@ -2,6 +2,7 @@
 import { backups, damage } from './archives';
 import { collection, longTitles, writing } from './capsules';
 import { predictions, traveler } from './extras';
+import { faults } from './faults';
 import { firstLaunch, lockAndRecovery, plans } from './plans';
 
 export { createGuide } from './guide';
@@ -16,5 +17,6 @@ export const TOUR = {
   plans,
   backups,
   damage,
+  faults,
   lockAndRecovery
 };

@@ -37,14 +37,14 @@ export default function MoreScreen(): ReactElement {
             icon={FEATURE_LOOKS.traveler.icon}
             label={t('traveler.title')}
             hint={t('more.travelerHint')}
-            value={mark}
+            tag={mark}
             onPress={() => navigate(TRAVELER)}
           />
           <LinkRow
             icon={FEATURE_LOOKS.predictions.icon}
             label={t('predictions.title')}
             hint={t('more.predictionsHint')}
-            value={mark}
+            tag={mark}
             onPress={() => navigate(PREDICTIONS)}
           />
         </RowGroup>
@@ -57,7 +57,7 @@ export default function MoreScreen(): ReactElement {
           <LinkRow
             icon={FEATURE_LOOKS.backup.icon}
             label={t('backup.title')}
-            value={mark}
+            tag={mark}
             onPress={() => navigate(BACKUP)}
           />
           <LinkRow

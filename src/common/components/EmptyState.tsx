@@ -16,7 +16,7 @@ export default function EmptyState({
   children?: ReactNode;
 }): ReactElement {
   return (
-    <View className="w-full max-w-80 grow items-center justify-center gap-3 self-center py-12">
+    <View className="w-full max-w-80 grow items-center justify-center gap-3 self-center py-6">
       <View className="opacity-50">
         <Icon name={icon} size={64} />
       </View>

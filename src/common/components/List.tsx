@@ -5,6 +5,8 @@ import {
 } from '@shopify/flash-list';
 import { type ReactElement, type Ref, useLayoutEffect, useRef } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { CONTENT_WIDTH } from '../layout';
 
 const Gap = (): ReactElement => <View className="h-3" />;
 
@@ -29,8 +31,10 @@ export default function List<Item>({
   /** Room below the last row. */
   clearance?: number;
 }): ReactElement {
+  // Padding centres the rows, so that the margins of a tablet scroll too.
+  const margin = Math.max(0, useSafeAreaFrame().width - CONTENT_WIDTH) / 2;
   return (
-    <View className="w-full max-w-content flex-1 self-center">
+    <View className="flex-1">
       <FlashList
         CellRendererComponent={Cell}
         ItemSeparatorComponent={Gap}
@@ -39,7 +43,7 @@ export default function List<Item>({
         // A row added at the top should appear, not push in above the view.
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{
-          paddingHorizontal: 16,
+          paddingHorizontal: margin + 16,
           paddingTop: 8,
           paddingBottom: clearance
         }}

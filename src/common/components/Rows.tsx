@@ -6,6 +6,7 @@ import { useTheme } from '../theme';
 import Concealed from './Concealed';
 import Icon, { type IconName } from './Icon';
 import SectionTitle from './SectionTitle';
+import Tag from './Tag';
 import Text from './Text';
 import Touchable from './Touchable';
 
@@ -78,19 +79,22 @@ export function Row(props: RowProps & { children?: ReactNode }): ReactElement {
 
 export function LinkRow({
   value,
+  tag,
   onPress,
   ...row
 }: RowProps & {
   value?: string | undefined;
+  tag?: string | undefined;
   onPress: () => unknown;
 }): ReactElement {
   return (
     <Touchable
-      aria-label={spoken(row.label, value, row.hint)}
+      aria-label={spoken(row.label, value, tag, row.hint)}
       className={ROW}
       onPress={onPress}
     >
       <RowContent {...row}>
+        {tag && <Tag label={tag} />}
         {value && (
           <Text variant="secondary" tone="hint" className="shrink">
             {value}

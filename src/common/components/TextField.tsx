@@ -23,7 +23,7 @@ export default function TextField({
     <Field label={label} right={right} error={error}>
       <TextInput
         aria-label={label}
-        className={`min-h-12 rounded-md border bg-card px-3 py-2.5 text-[1rem] text-ink ${error ? 'border-danger' : 'border-line'} ${className}`}
+        className={`min-h-12 rounded-md border bg-card px-3 py-2.5 text-[1rem] text-ink ${error ? 'border-danger' : 'border-outline'} ${className}`}
         placeholderTextColor={colors.hint}
         cursorColor={colors.primary}
         selectionColor={Platform.select({ ios: colors.primary })}

@@ -7,7 +7,7 @@ export default {
     toggle: 'Recordatorio diario',
     hint: 'Una invitación a escribir, una vez al día',
     silenced: 'No sonará hasta que permitas las notificaciones',
-    time: 'Hora del recordatorio'
+    time: 'Hora'
   },
   alerts: {
     title: 'Notificaciones',
