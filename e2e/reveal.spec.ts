@@ -150,6 +150,8 @@ test('three years on, a tap that starts the app shows and plays all four', async
     await expect(slider).toHaveAttribute('aria-valuenow', '0');
     await slider.click();
     await expect(slider).not.toHaveAttribute('aria-valuenow', '0');
+    await slider.press('Home');
+    await expect(slider).toHaveAttribute('aria-valuenow', '0');
   });
   await phone.expectAccessible();
 

@@ -21,6 +21,10 @@ const AFTER = {
 const button = (scope: Page | Locator, name: string | RegExp) =>
   scope.getByRole('button', { name, exact: true });
 const dialog = (page: Page, name: string) => page.getByRole('dialog', { name });
+/** The list beneath a project holds the same status. */
+const shown = (page: Page, text: string) =>
+  page.getByText(text).filter({ visible: true });
+
 const slider = (page: Page) =>
   page.getByRole('slider', { name: 'Compare before and after' });
 
@@ -39,7 +43,7 @@ async function startProject(phone: Phone, photo: InputFile) {
   await page.getByRole('radio', { name: 'Plant Growth' }).click();
   await phone.expectAccessible();
   await button(page, 'Start project').click();
-  await expect(page.getByText('92 days to go')).toBeVisible();
+  await expect(shown(page, '92 days to go')).toBeVisible();
 }
 
 async function addAfter(phone: Phone, photo: InputFile) {
@@ -107,9 +111,9 @@ test('acceptance 10: the reveal follows the finger, and Share produces an image'
   await startProject(phone, await target(page, { ...BEFORE, orientation: 6 }));
   await phone.expectAccessible();
   await phone.pass(92 * DAY);
-  await expect(page.getByText('Time for the after photo')).toBeVisible();
+  await expect(shown(page, 'Time for the after photo')).toBeVisible();
   await addAfter(phone, await target(page, { ...AFTER, orientation: 3 }));
-  await expect(page.getByText('3 months later')).toBeVisible();
+  await expect(shown(page, '3 months later')).toBeVisible();
   await phone.expectAccessible();
 
   const point = await pointsOn(slider(page));
