@@ -62,17 +62,12 @@ export async function damage(guide: Guide) {
   await check();
   await sheet('nothing damaged', 'checkup.sound');
 
-  // Work waits at its next pause, so that its progress can be looked at.
-  const resume = await page.evaluateHandle(() => {
-    const { system } = window.services;
-    const { promise, resolve } = Promise.withResolvers<void>();
-    const { breathe } = system;
-    system.breathe = () => promise.then(breathe);
-    return resolve;
+  // No file opens until the next launch, so the progress stays in view.
+  await page.evaluate(() => {
+    window.services.files.open = () => new Promise(() => {});
   });
   await tap('checkup.label');
   await stop('work in progress', 'common.keepOpen');
-  await resume.evaluate(resolve => resolve());
 
   await phone.relaunch({ damage: 'storedFile' });
   await check();

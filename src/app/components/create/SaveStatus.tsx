@@ -1,6 +1,6 @@
 import { type ReactElement, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Button, ErrorText, Text } from '~/common/ui';
 import type { Autosave } from '../../lib/drafts/autosave';
 
@@ -32,7 +32,11 @@ export function SaveFailure({ autosave }: Props): ReactElement | null {
     return null;
   }
   return (
-    <View className="w-full max-w-content flex-row flex-wrap items-center justify-end self-center bg-dangerTint py-1 pl-4">
+    <ScrollView
+      alwaysBounceVertical={false}
+      className="max-h-[45%] w-full max-w-content shrink-0 grow-0 self-center bg-dangerTint"
+      contentContainerClassName="flex-row flex-wrap items-center justify-end py-1 pl-4"
+    >
       <View className="grow basis-48">
         <ErrorText
           message={t('create.draft.saveFailed', {
@@ -45,6 +49,6 @@ export function SaveFailure({ autosave }: Props): ReactElement | null {
         label={t('common.retry')}
         onPress={autosave.flush}
       />
-    </View>
+    </ScrollView>
   );
 }
