@@ -12,7 +12,10 @@ export default function Watermark({
 }): ReactElement {
   return (
     <View className="absolute inset-0 overflow-hidden opacity-10">
-      <View className="absolute" style={{ right: -size / 8, top: -size / 12 }}>
+      <View
+        className="absolute"
+        style={{ width: size, right: -size / 8, top: -size / 12 }}
+      >
         <Icon name={icon} size={size} tone="white" />
       </View>
     </View>
