@@ -1,6 +1,6 @@
 import type { Presence } from '../services/system';
 
-export const LOCK_AFTER_MS = 60_000;
+const LOCK_AFTER_MS = 60_000;
 
 /** Both clocks: the owner can move one, and the other stops during sleep. */
 export interface Moment {
