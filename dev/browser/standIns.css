@@ -26,6 +26,11 @@
   zoom: var(--title-zoom);
 }
 
+/* In an export, Tailwind's reset outranks `placeholderTextColor`. */
+#root ::placeholder {
+  color: var(--hint);
+}
+
 /* On a phone, a multiline input grows with its text. */
 textarea {
   field-sizing: content;
