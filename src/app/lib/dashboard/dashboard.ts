@@ -23,14 +23,10 @@ const NEXT_UNLOCKS = 5;
 
 /** Years of days come as one value: a row for each would be most of the wait. */
 async function readSealDays(db: Db): Promise<string[]> {
-  const [row] = await db
-    .select({
-      days: sql<
-        string | null
-      >`group_concat(${sealDays.day} ORDER BY ${sealDays.day})`
-    })
-    .from(sealDays);
-  return row?.days?.split(',') ?? [];
+  // The subquery walks the key, where ORDER BY in the aggregate would sort.
+  const [row] = await db.values<[string | null]>(sql`
+    SELECT group_concat(day) FROM (SELECT day FROM ${sealDays} ORDER BY day)`);
+  return row?.[0]?.split(',') ?? [];
 }
 
 async function tally(db: Db, periods: Period[]): Promise<Tally[]> {
