@@ -3,8 +3,8 @@ import { writeFile } from '~/app/lib/bytes/fileStreams';
 import type { Files } from '~/app/lib/services/files';
 import { withDiskLimit } from '../handset/disk';
 import type { Handset } from '../handset/handset';
-import { unshared } from '../../opener/webCiphers';
 import { fileAt, folderAt, namesIn, removeAt, unlessAbsent } from './opfs';
+import { writerOf } from './writing';
 
 export interface BrowserFiles extends Files {
   /** Readable until the file is removed. */
@@ -44,12 +44,7 @@ export function createBrowserFiles(handset: Handset): BrowserFiles {
     },
     async create(uri) {
       if (await unlessAbsent(fileAt(uri))) throw new Error('The file exists');
-      const file = await fileAt(uri, { create: true });
-      const stream = await file.createWritable();
-      return {
-        write: bytes => stream.write(unshared(bytes)),
-        close: () => stream.close()
-      };
+      return writerOf(await fileAt(uri, { create: true }));
     },
     makeFolder: async uri => void (await folderAt(uri, { create: true })),
     size: async uri => (await unlessAbsent(blob(uri)))?.size ?? null,

@@ -1,8 +1,9 @@
 /*
  * Where the phone's screen and the panel sit. The <html> element itself is the
  * screen, because the safe-area library takes the app's frame from it.
+ * Each :has() names its depth, so that no change in the app starts a search.
  */
-html:has(.dev-panel) {
+html:has(> body > * > .dev-panel) {
   --dev-handle: 24px;
   --dev-corner: 0px;
   position: relative;
@@ -12,13 +13,13 @@ html:has(.dev-panel) {
 }
 
 /* Keeps what the app positions as fixed, such as toasts, on the screen. */
-html:has(.dev-panel) #root {
+html:has(> body > * > .dev-panel) #root {
   contain: paint;
   border-radius: var(--dev-corner);
   transition: scale 200ms;
 }
 
-html:has(.dev-panel) body {
+html:has(> body > * > .dev-panel) body {
   border-radius: var(--dev-corner);
   background: var(--dev-fill);
 }
@@ -60,7 +61,7 @@ html:has(.dev-panel) body {
 }
 
 @media (min-width: 900px) and (orientation: landscape) and (not (pointer: coarse)) {
-  html:has(.dev-panel) {
+  html:has(> body > * > .dev-panel) {
     --dev-corner: 28px;
     --dev-left: max(40px, 50vw - 570px);
     width: 390px;
@@ -68,7 +69,7 @@ html:has(.dev-panel) body {
     margin: max(24px, 50vh - 422px) 0 0 var(--dev-left);
   }
 
-  html:has(.dev-panel) body {
+  html:has(> body > * > .dev-panel) body {
     box-shadow:
       0 0 0 9px #0c0a09,
       0 0 0 11px #6b6560;
@@ -121,17 +122,17 @@ html:has(.dev-panel) body {
   font-weight: 600;
 }
 
-body:has(.dev-switcher) #root {
+body:has(> * > .dev-switcher) #root {
   --dev-corner: 28px;
   scale: 0.72;
   box-shadow: 0 8px 40px rgb(0 0 0 / 35%);
 }
 
 /* What each system does to an app that has asked to be hidden. */
-body:has([data-shield='ios']) #root > * {
+body:has(> * > [data-shield='ios']) #root > * {
   filter: blur(24px);
 }
 
-body:has([data-shield='android']) #root > * {
+body:has(> * > [data-shield='android']) #root > * {
   opacity: 0;
 }
