@@ -19,14 +19,18 @@ const BUTTONS = { success: 'Recognise', failed: 'Fail', cancelled: 'Cancel' };
 /** Answered by the test itself. Storage and the microphone need an origin. */
 const EMPTY_PAGE = 'http://localhost/contracts';
 
-let script;
-test.beforeAll(() => {
-  [{ text: script }] = buildSync({
-    entryPoints: [require.resolve('../test/contracts/inPage')],
+const bundle = path =>
+  buildSync({
+    entryPoints: [require.resolve(path)],
     bundle: true,
     jsx: 'automatic',
     write: false
-  }).outputFiles;
+  }).outputFiles[0].text;
+
+let script, worker;
+test.beforeAll(() => {
+  script = bundle('../test/contracts/inPage');
+  worker = bundle('../dev/browser/writing.worker');
 });
 
 test.beforeEach(async ({ page, phone }) => {
@@ -54,6 +58,9 @@ test.beforeEach(async ({ page, phone }) => {
   });
   await page.route('**/*', route =>
     route.fulfill({ contentType: 'text/html' })
+  );
+  await page.route('**/writing.worker', route =>
+    route.fulfill({ contentType: 'text/javascript', body: worker })
   );
   await page.goto(EMPTY_PAGE);
   await page.addScriptTag({ content: script });

@@ -2,12 +2,12 @@ import { Mutex } from 'async-mutex';
 import type { FileWriter } from '~/app/lib/services/files';
 import type { Request } from './writing.worker';
 
-let worker: Worker | undefined;
+// It loads with the page, so that the app keeps working offline.
+const worker = new Worker(new URL('./writing.worker', window.location.href));
 
 export async function writerOf(
   file: FileSystemFileHandle
 ): Promise<FileWriter> {
-  worker ??= new Worker(new URL('./writing.worker', window.location.href));
   const { port1: port, port2 } = new MessageChannel();
   worker.postMessage(port2, [port2]);
   const turns = new Mutex();
