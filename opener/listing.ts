@@ -17,6 +17,8 @@ import {
 import { findPayload } from '~/app/lib/archive/zipReader';
 import type { ByteRange } from '~/app/lib/bytes/ranges';
 import { failureCode } from '~/app/lib/failure';
+import { pace } from '~/app/lib/job';
+import { breathe } from './breathe';
 import { ciphers } from './webCiphers';
 
 export interface ListedMedia {
@@ -57,6 +59,11 @@ async function fill(
   const { archive, capsules, projects, predictions } = listing;
   const attachments = new Map<string, ListedMedia[]>();
   const photos = new Map<string, ListedMedia[]>();
+  const step = pace(
+    { clock: { uptime: () => performance.now() }, system: { breathe } },
+    archive.plain.size,
+    { onProgress }
+  );
   const next = listEntries(archive);
   for (let entry = await next(); entry; entry = await next()) {
     const { frame, start, media } = entry;
@@ -74,7 +81,7 @@ async function fill(
     } else if (frame.frame === 'projectPhoto') {
       photos.get(frame.projectId)?.push({ frame, media });
     }
-    onProgress(start / archive.plain.size);
+    await step(entry.frameBytes + media.size);
   }
 }
 

@@ -9,6 +9,7 @@ import { createTestStore } from '../handset/store';
 import { createSystem } from '../handset/system';
 import { createBiometrics } from './biometrics';
 import { createCamera } from './Camera';
+import { breathe } from '../../opener/breathe';
 import { ciphers } from '../../opener/webCiphers';
 import DateTimePicker from './DateTimePicker';
 import { createBrowserFiles } from './files';
@@ -18,17 +19,6 @@ import { region } from './region';
 import { createSharing } from './sharing';
 import { sql } from './sql';
 import { createRecorder, voicePlayer } from './voice';
-
-/** Unlike a timer, a message is not slowed down in a hidden tab. */
-const breathe = (): Promise<void> =>
-  new Promise(resolve => {
-    const { port1, port2 } = new MessageChannel();
-    port1.onmessage = () => {
-      port1.close();
-      resolve();
-    };
-    port2.postMessage(null);
-  });
 
 export function createStandIns(handset: Handset): Handed {
   const clock = createClock(handset);

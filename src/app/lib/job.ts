@@ -11,11 +11,16 @@ export interface Job {
 /** Counts finished work. Throws `cancelled` once the job was cancelled. */
 export type Step = (amount: number) => Promise<void>;
 
+interface Pacing {
+  clock: Pick<Services['clock'], 'uptime'>;
+  system: Pick<Services['system'], 'breathe'>;
+}
+
 const FRAME_MS = 16;
 
 /** Paces work of a known total, so that the screen keeps answering. */
 export function pace(
-  { clock, system }: Pick<Services, 'clock' | 'system'>,
+  { clock, system }: Pacing,
   total: number,
   { signal, onProgress }: Job = {}
 ): Step {
@@ -37,7 +42,7 @@ const AT_ONCE = 10;
 
 /** Maps items a few at a time, without stalling the screen on a long list. */
 export async function mapPaced<Item, Result>(
-  services: Pick<Services, 'clock' | 'system'>,
+  services: Pacing,
   items: Item[],
   map: (item: Item) => Promise<Result>
 ): Promise<Result[]> {
