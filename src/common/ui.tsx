@@ -41,6 +41,8 @@ export { Curtain } from './contexts/CurtainContext';
 export { ThemeProvider } from './contexts/ThemeContext';
 export { useAnnouncement } from './hooks/useAnnouncement';
 export { useConfirm } from './hooks/useConfirm';
+export { useConfirmDiscard } from './hooks/useConfirmDiscard';
+export { useDismissGuard } from './hooks/useDismissGuard';
 export { useNotice } from './hooks/useNotice';
 export { usePress } from './hooks/usePress';
 export { useProvided } from './hooks/useProvided';

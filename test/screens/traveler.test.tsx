@@ -110,6 +110,21 @@ it('asks before a half-filled form is left, and then removes its photo', async (
   await waitFor(() => expect(phone.filesIn('cache')).toEqual([]));
 });
 
+it('asks before a new photo is dismissed with its sheet', async () => {
+  await storeProject({ complete: false });
+  await openProject(1);
+  await press('Add after photo');
+  const photo = phone.pick();
+  await choose(photo);
+  await loadImages(1);
+  await press('Close');
+  await press('Keep editing');
+  await press('Close');
+  expect(fs.existsSync(photo.uri)).toBe(true);
+  await press('Discard');
+  await waitFor(() => expect(fs.existsSync(photo.uri)).toBe(false));
+});
+
 it('changes the target date, and keeps a photo that did not fit', async () => {
   await storeProject({ complete: false });
   await openProject(1);

@@ -23,11 +23,23 @@ export const JournalContext = createContext<Journal | null>(null);
 // Android can rebuild its activity, and so mount the app again, while a job
 // runs on. A second launch would sweep the files that the job is writing.
 const opened = new WeakMap<Services, Launch>();
+const recovering = new WeakMap<Services, Promise<void>>();
+
+const tracked =
+  (services: Services, recover: Recover): Recover =>
+  work => {
+    const done = recover(work).then(() => void opened.delete(services));
+    recovering.set(services, done);
+    return done;
+  };
 
 async function launchOrRejoin(services: Services): Promise<Launch> {
+  await Promise.allSettled([recovering.get(services)]);
   const result = opened.get(services) ?? (await launch(services));
   if (result.status === 'ready') opened.set(services, result);
-  return result;
+  return 'recover' in result
+    ? { ...result, recover: tracked(services, result.recover) }
+    : result;
 }
 
 /** Opens the journal once. To launch again, give it a new `key`. */
@@ -49,7 +61,7 @@ export function JournalProvider({
     void result.whenCorrupt.then(recover =>
       setCorruption({
         status: 'partlyUnreadable',
-        recover: work => recover(work).then(() => void opened.delete(services)),
+        recover: tracked(services, recover),
         carryOn: () => setCorruption(null)
       })
     );

@@ -9,6 +9,7 @@ import {
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
+  withDelay,
   withTiming
 } from 'react-native-reanimated';
 import {
@@ -26,6 +27,7 @@ import Text from './Text';
 import Watermark from './Watermark';
 
 const DISMISS_DRAG = 100;
+const LEAVING_MS = 400;
 const SHORT_SCREEN = 700;
 
 /** The floating sheet. Show it through `useSheets`. */
@@ -64,8 +66,10 @@ export default function Sheet({
     .activeOffsetY(10)
     .onChange(({ translationY }) => dragged.set(Math.max(0, translationY)))
     .onEnd(({ translationY }) => {
-      if (dismiss && translationY > DISMISS_DRAG) scheduleOnRN(dismiss);
-      else dragged.set(withTiming(0));
+      const far = translationY > DISMISS_DRAG;
+      if (dismiss && far) scheduleOnRN(dismiss);
+      // A sheet that asks before it goes has to come back too.
+      dragged.set(withDelay(far ? LEAVING_MS : 0, withTiming(0)));
     });
   const margins = {
     marginTop: top + 12,

@@ -29,17 +29,22 @@ export interface Sheets {
     }
   ): Promise<Result | undefined>;
   /**
-   * Dismisses every sheet that the owner could dismiss. Resolves once those
+   * Dismisses every sheet that would go without a question. Resolves once those
    * have closed, and the others too.
    */
   dismissAll(): Promise<void>;
 }
+
+/** Decides whether a sheet may be dismissed. */
+type Guard = () => Promise<boolean>;
 
 interface Layer {
   key: number;
   content: ReactElement;
   open: boolean;
   dismiss: (() => void) | null;
+  isGuarded: () => boolean;
+  setGuard: (guard: Guard | null) => void;
   onBack: (() => void) | undefined;
   onClosed: () => void;
 }
@@ -48,6 +53,8 @@ export const SheetContext = createContext<Sheets | null>(null);
 
 /** Dismisses the enclosing sheet. Null when that is not allowed. */
 export const DismissContext = createContext<(() => void) | null>(null);
+
+export const GuardContext = createContext<Layer['setGuard'] | null>(null);
 
 let nextKey = 0;
 
@@ -75,7 +82,7 @@ export function SheetProvider({
       dismissAll: () =>
         new Promise(resolve => {
           awaitingNone.current.push(resolve);
-          closeWhere(layer => layer.dismiss !== null);
+          closeWhere(layer => layer.dismiss !== null && !layer.isGuarded());
         }),
       show: (render, { dismissable, onBack } = { dismissable: true }) =>
         new Promise(resolve => {
@@ -86,11 +93,17 @@ export function SheetProvider({
             answer ??= () => resolve(result);
             closeWhere(layer => layer.key === key);
           };
+          let guard: Guard | null = null;
+          const dismiss = async (): Promise<void> => {
+            if (!guard || (await guard())) close();
+          };
           const layer: Layer = {
             key,
             content: render(close),
             open: true,
-            dismiss: dismissable ? () => close() : null,
+            dismiss: dismissable ? () => void dismiss() : null,
+            isGuarded: () => guard !== null,
+            setGuard: next => void (guard = next),
             onBack,
             onClosed() {
               setLayers(all => all.filter(other => other.key !== key));
@@ -150,7 +163,9 @@ function SheetLayer({ layer }: { layer: Layer }): ReactElement {
       onModalShow={() => setShown(true)}
       onModalHide={layer.onClosed}
     >
-      <DismissContext value={layer.dismiss}>{layer.content}</DismissContext>
+      <DismissContext value={layer.dismiss}>
+        <GuardContext value={layer.setGuard}>{layer.content}</GuardContext>
+      </DismissContext>
     </Modal>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Sheet, Text, useToast } from '~/common/ui';
+import { Button, Sheet, Text, useDismissGuard, useToast } from '~/common/ui';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useJob } from '../../hooks/useJob';
 import { useJournal } from '../../hooks/useJournal';
@@ -32,6 +32,7 @@ export default function PhotoSheet({
   const toast = useToast();
   const picked = usePickedPhoto();
   const { media } = picked;
+  useDismissGuard(picked.uri !== null);
   const replacing = project[of] !== null;
 
   const save = async (photo: PlainMedia): Promise<void> => {
