@@ -119,6 +119,7 @@ it('asks before a new photo is dismissed with its sheet', async () => {
   await loadImages(1);
   await press('Close');
   await press('Keep editing');
+  await screen.findByRole('button', { name: 'Use this photo' });
   await press('Close');
   expect(fs.existsSync(photo.uri)).toBe(true);
   await press('Discard');
