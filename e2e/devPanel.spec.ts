@@ -104,7 +104,7 @@ test.describe('in a wide window', () => {
   });
 
   for (const [fault, heading] of [
-    ['Lose the key', 'The key to your capsules is gone'],
+    ['Lose the key', 'This phone lost your key'],
     ['Unreadable database', 'Your capsules could not be read'],
     ['Newer database', 'Update Amberpost']
   ] as const) {
