@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import { dirname } from 'node:path';
 import type { Files } from '~/app/lib/services/files';
 
-/** Real files under `root`. Reads and writes block, as they do on a phone. */
+/** Real files. As on a phone, reads and writes block, and removal does not. */
 export function createNodeFiles(root: string): Files {
   const makeFolder = async (uri: string): Promise<void> =>
     void fs.mkdirSync(uri, { recursive: true });
@@ -39,7 +39,7 @@ export function createNodeFiles(root: string): Files {
       return stats?.isFile() ? stats.size : null;
     },
     list: async uri => (fs.existsSync(uri) ? [...fs.readdirSync(uri)] : []),
-    remove: async uri => fs.rmSync(uri, { recursive: true, force: true }),
+    remove: uri => fs.promises.rm(uri, { recursive: true, force: true }),
     async freeSpace() {
       const { bavail, bsize } = fs.statfsSync(root);
       return bavail * bsize;

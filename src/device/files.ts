@@ -1,5 +1,5 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
-import { readDirectoryAsync } from 'expo-file-system/legacy';
+import { deleteAsync, readDirectoryAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 import { removeQuietly } from '~/app/lib/bytes/fileStreams';
 import type { Files } from '~/app/lib/services/files';
@@ -71,7 +71,14 @@ export const files: Files = {
   async remove(uri) {
     const file = new File(uri);
     const entry = file.exists ? file : new Directory(uri);
-    if (entry.exists) entry.delete();
+    if (!entry.exists) return;
+    // `delete` holds the JavaScript thread while a large video's space is freed.
+    // `deleteAsync` does not, but on iOS it can refuse a file in `tmp`.
+    if ([documents, cache].some(folder => uri.startsWith(`${folder}/`))) {
+      await deleteAsync(entry.uri, { idempotent: true });
+    } else {
+      entry.delete();
+    }
   },
 
   freeSpace: async () => Paths.availableDiskSpace ?? null,

@@ -135,5 +135,7 @@ export const FileSystem = {
 };
 
 export const ExponentFileSystem = {
+  deleteAsync: (uri, { idempotent = false }) =>
+    fs.promises.rm(pathOf(uri), { recursive: true, force: idempotent }),
   readDirectoryAsync: async uri => [...fs.readdirSync(pathOf(uri))]
 };
