@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { type Hue, HUES } from '../palette';
 import Icon, { type IconName } from './Icon';
@@ -9,7 +9,7 @@ export interface Look {
   icon: IconName;
 }
 
-function IconBadge({
+export default function IconBadge({
   hue,
   icon,
   size = 40
@@ -23,5 +23,3 @@ function IconBadge({
     </View>
   );
 }
-
-export default memo(IconBadge);
