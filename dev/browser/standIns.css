@@ -31,6 +31,11 @@
   color: var(--hint);
 }
 
+/* There it also greys an empty field itself, and so its caret. */
+#root :placeholder-shown {
+  color: var(--ink);
+}
+
 /* On a phone, a multiline input grows with its text. */
 textarea {
   field-sizing: content;
