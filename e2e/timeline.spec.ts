@@ -90,7 +90,9 @@ test('Locked Detail counts down, postpones, adds to a calendar and deletes', asy
   await page.getByRole('radio', { name: '1 year' }).click();
   await button('Save').click();
   await expect(sheet).toHaveCount(0);
-  await expect(page.getByText('May 15, 2028', { exact: true })).toBeVisible();
+  await expect(
+    page.getByText('May 15, 2028', { exact: true }).filter({ visible: true })
+  ).toBeVisible();
 
   const event = (
     await phone.shared(button('Add to calendar'))
