@@ -38,7 +38,10 @@ export async function backUp(phone: Phone) {
   return saveFile(phone);
 }
 
-async function enterPassphrase({ page }: Phone, passphrase = PASSPHRASE) {
+export async function enterPassphrase(
+  { page }: Phone,
+  passphrase = PASSPHRASE
+) {
   await page.getByRole('textbox', { name: 'Passphrase' }).fill(passphrase);
   await page.getByRole('button', { name: 'Unlock', exact: true }).click();
 }

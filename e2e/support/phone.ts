@@ -105,9 +105,13 @@ export class Phone {
       this.page.on('pageerror', (onError = reject));
       navigate()
         .then(() =>
-          this.page.waitForFunction(() => 'handset' in window, null, {
-            timeout: 2 * MINUTE
-          })
+          this.page.waitForFunction(
+            () => 'handset' in window && document.querySelector('#root h1'),
+            null,
+            {
+              timeout: 2 * MINUTE
+            }
+          )
         )
         .then(resolve, reject);
     }).finally(() => this.page.off('pageerror', onError));
