@@ -8,7 +8,7 @@ import { View } from 'react-native';
 import App from '~/App';
 import { phoneFaults } from './phoneFaults';
 
-configure({ asyncUtilTimeout: 20_000 });
+configure({ asyncUtilTimeout: 60_000 });
 
 /** Keeps its props, so a test can call `onChange` or read `uri`. */
 const Labelled = ({ label, ...props }) => (

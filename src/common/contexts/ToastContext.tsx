@@ -39,9 +39,14 @@ export function ToastProvider({
   const toasts = useRef<Toasts>(null);
   const { top } = useSafeAreaInsets();
   const { width } = useSafeAreaFrame();
-  const [latest, setLatest] = useState<{ message: string; tone: Tone }>();
+  const [latest, setLatest] = useState<{
+    message: string;
+    tone: Tone;
+    key: number;
+  }>();
   const show = useCallback<ShowToast>(
-    (message, tone = 'success') => setLatest({ message, tone }),
+    (message, tone = 'success') =>
+      setLatest(last => ({ message, tone, key: (last?.key ?? 0) + 1 })),
     []
   );
 
@@ -51,7 +56,6 @@ export function ToastProvider({
   useEffect(() => {
     if (covered || !latest || latest === shown.current) return;
     shown.current = latest;
-    toasts.current?.hideAll();
     toasts.current?.show(latest.message, { type: latest.tone });
     AccessibilityInfo.announceForAccessibility(latest.message);
   }, [covered, latest]);
@@ -73,6 +77,8 @@ export function ToastProvider({
         style={{ pointerEvents: 'none', top }}
       >
         <Toasts
+          // In a shared container, a toast that leaves can take a new one along.
+          key={latest?.key}
           ref={toasts}
           placement="top"
           offset={4}
