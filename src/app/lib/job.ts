@@ -16,7 +16,11 @@ interface Pacing {
   system: Pick<Services['system'], 'breathe'>;
 }
 
-const FRAME_MS = 16;
+/**
+ * Far less than a frame, because the garbage collector also finishes its work
+ * in the pauses, and spent chunks pile up until it does.
+ */
+const SLICE_MS = 2;
 
 /** Paces work of a known total, so that the screen keeps answering. */
 export function pace(
@@ -29,7 +33,7 @@ export function pace(
   return async amount => {
     done += amount;
     onProgress?.(done < total ? done / total : 1);
-    if (clock.uptime() - lastBreath >= FRAME_MS) {
+    if (clock.uptime() - lastBreath >= SLICE_MS) {
       await system.breathe();
       lastBreath = clock.uptime();
     }
