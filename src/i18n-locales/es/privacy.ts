@@ -24,7 +24,7 @@ export default {
       text: 'Una notificación nunca muestra un título ni ninguna palabra tuya.'
     },
     files: {
-      title: 'Copias y exportaciones',
+      title: 'Copias y archivos ZIP',
       text: 'Se cifran con una frase de contraseña que tú eliges. Si es larga, es difícil de adivinar, y nadie puede restablecerla.'
     },
     dateLock: {
