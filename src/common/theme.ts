@@ -1,4 +1,4 @@
-import { useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
 import { type ColorToken, type Hue, HUES, PALETTES } from './palette';
 
 interface Theme {
@@ -8,18 +8,24 @@ interface Theme {
   accent: (hue: Hue) => string;
 }
 
-const LIGHT: Theme = {
+export const LIGHT_THEME: Theme = {
   dark: false,
   colors: PALETTES.light,
   accent: hue => HUES[hue].deep
 };
 
-const DARK: Theme = {
+export const DARK_THEME: Theme = {
   dark: true,
   colors: PALETTES.dark,
   accent: hue => HUES[hue].bright
 };
 
-/** For colours that a class name cannot set. */
-export const useTheme = (): Theme =>
-  useColorScheme() === 'dark' ? DARK : LIGHT;
+/**
+ * `ThemeProvider` sets this and the CSS variables from one color scheme value.
+ * With a subscription per component, a component that mounts during a scheme
+ * change could pair one theme's text with the other's background.
+ */
+export const ThemeContext = createContext(LIGHT_THEME);
+
+/** Returns the active theme, for colors that a class name cannot set. */
+export const useTheme = (): Theme => useContext(ThemeContext);

@@ -1,7 +1,8 @@
 import './native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
-import { NativeModules, useColorScheme } from 'react-native';
+import { NativeModules } from 'react-native';
+import { DARK_THEME, LIGHT_THEME, ThemeContext } from '~/common/theme';
 import { files } from '~/device/files';
 import { media } from '~/device/media';
 import { deviceViews } from '~/device/views';
@@ -114,11 +115,14 @@ describe('the date and time picker', () => {
 
   if (isIos) {
     test.each([
-      ['light', '#A84D08'],
-      ['dark', '#F5A524']
-    ])('is amber in the %s theme', (themeVariant, accentColor) => {
-      useColorScheme.mockReturnValue(themeVariant);
-      show('date');
+      ['light', LIGHT_THEME, '#A84D08'],
+      ['dark', DARK_THEME, '#F5A524']
+    ])('is amber in the %s theme', (themeVariant, theme, accentColor) => {
+      render(
+        <ThemeContext value={theme}>
+          <DateTimePicker mode="date" value={value} label="Opens" />
+        </ThemeContext>
+      );
       expect(screen.getByLabelText('Opens').props).toMatchObject({
         themeVariant,
         accentColor

@@ -6,8 +6,8 @@ import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { vars } from 'nativewind';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { View } from 'react-native';
-import { useTheme } from '../theme';
+import { useColorScheme, View } from 'react-native';
+import { DARK_THEME, LIGHT_THEME, ThemeContext } from '../theme';
 
 const FONTS = {
   'Ubuntu-Bold': Ubuntu_700Bold,
@@ -21,15 +21,17 @@ export function ThemeProvider({
 }: {
   children: ReactNode;
 }): ReactElement {
-  const { colors } = useTheme();
-  const tokens = useMemo(() => vars(colors), [colors]);
+  const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  const cssVariables = useMemo(() => vars(theme.colors), [theme]);
   const [loaded, error] = useFonts(FONTS);
   return (
-    <View className="flex-1" style={tokens}>
-      <StatusBar style="auto" />
-      <View className="flex-1 overflow-hidden bg-page">
-        {loaded || error ? children : null}
+    <ThemeContext value={theme}>
+      <View className="flex-1" style={cssVariables}>
+        <StatusBar style="auto" />
+        <View className="flex-1 overflow-hidden bg-page">
+          {loaded || error ? children : null}
+        </View>
       </View>
-    </View>
+    </ThemeContext>
   );
 }
