@@ -128,6 +128,14 @@ describe('on a phone in use', () => {
     return sweep(phone, launchAndSweep, { changes: false });
   });
 
+  test('launch that migrates a version 1 database', async () => {
+    const connection = await phone.services.sql.open('journal-1.db');
+    await connection.query('DROP TABLE projectAlerts');
+    await connection.query('PRAGMA user_version = 1');
+    await connection.close();
+    await sweep(phone, launchAndSweep, { changes: false });
+  });
+
   test.each(Object.keys(WRITES))('%s', name =>
     sweep(
       phone,

@@ -8,8 +8,11 @@ export interface MasterKey {
   bytes: Uint8Array;
 }
 
-/** The draft changes as the owner types, and only its screens care. */
-export type Change = 'draft' | 'records';
+/**
+ * The topic of a write. Autosaves (`draft`) and scheduler state (`alerts`) are
+ * separate from `records`, whose listeners reload screens and reschedule alerts.
+ */
+export type Change = 'alerts' | 'draft' | 'records';
 
 /** A database and the folder of the sealed files that it names. */
 export interface Shelf {
@@ -38,6 +41,7 @@ export function createJournal(
   key: MasterKey
 ): Journal {
   const listeners: Record<Change, Set<() => void>> = {
+    alerts: new Set(),
     draft: new Set(),
     records: new Set()
   };

@@ -8,6 +8,7 @@ import {
   planReminders,
   type ReminderPlan
 } from './plan';
+import { saveProjectAlerts } from './projectAlertLog';
 
 /** One fixed line for each kind. None holds the owner's words. */
 export type AlertTexts = Record<AlertTarget['kind'], string>;
@@ -72,11 +73,13 @@ export function createRescheduler(
     return (next ??= runs.runExclusive(async () => {
       next = null;
       // The queue can be long, so the clock is read at its end.
-      const plan = await journal.read(async db => {
+      const { awaited, now } = await journal.read(async db => {
         const now = clock.now();
-        return planReminders(await readAwaited(db, now), now);
+        return { awaited: await readAwaited(db, now), now };
       });
+      const plan = planReminders(awaited, now);
       await applyPlan(notifier, plan, texts, armed);
+      await saveProjectAlerts(journal, awaited.projects, armed);
       return plan;
     }));
   };

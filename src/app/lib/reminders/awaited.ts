@@ -4,6 +4,7 @@ import type { Db } from '../storage/database';
 import {
   capsules,
   predictions,
+  projectAlerts,
   projectPhotos,
   projects
 } from '../storage/schema';
@@ -33,8 +34,19 @@ export async function readAwaited(db: Db, now: number): Promise<Awaited> {
       .from(predictions)
       .where(and(isNull(predictions.outcome), gt(predictions.revealAt, since))),
     projects: await db
-      .select({ id: projects.id, targetDate: projects.targetDate })
+      .select({
+        id: projects.id,
+        targetDate: projects.targetDate,
+        scheduledFireAt: projectAlerts.fireAt
+      })
       .from(projects)
+      .leftJoin(
+        projectAlerts,
+        and(
+          eq(projectAlerts.projectId, projects.id),
+          eq(projectAlerts.targetDate, projects.targetDate)
+        )
+      )
       .where(notInArray(projects.id, completed)),
     settings: await readSettings(db)
   };

@@ -23,11 +23,18 @@ type DatedKind = (typeof DATED_KINDS)[number];
 
 export type AlertTarget = { kind: DatedKind; id: string } | { kind: 'daily' };
 
+export interface AwaitedProject {
+  id: string;
+  targetDate: string;
+  /** The instant last scheduled for `targetDate`, or null if none was. */
+  scheduledFireAt: number | null;
+}
+
 /** The records that still wait for their owner. */
 export interface Awaited {
   capsules: { id: string; unlockAt: number }[];
   predictions: { id: string; revealAt: number }[];
-  projects: { id: string; targetDate: string }[];
+  projects: AwaitedProject[];
   settings: Pick<Settings, 'dailyReminder' | 'reminderTime'>;
 }
 
@@ -44,8 +51,15 @@ export interface ReminderPlan {
   daily: TimeOfDay | null;
 }
 
-const alertFor = (kind: DatedKind, id: string, fireAt: number): DatedAlert => ({
-  id: `${kind}:${id}`,
+export const getAlertId = (kind: DatedKind, recordId: string): string =>
+  `${kind}:${recordId}`;
+
+const createAlert = (
+  kind: DatedKind,
+  id: string,
+  fireAt: number
+): DatedAlert => ({
+  id: getAlertId(kind, id),
   kind,
   fireAt
 });
@@ -60,17 +74,29 @@ export function alertTarget(alertId: string): AlertTarget | null {
 export const projectReminderAt = (targetDate: string): number =>
   setHours(dayStart(targetDate), PROJECT_REMINDER_HOUR).getTime();
 
+/**
+ * Returns 09:00 local time on the target date. An alert that has already fired
+ * keeps its instant, so that a time zone change cannot move it into the future.
+ */
+function getProjectFireAt(
+  { targetDate, scheduledFireAt }: AwaitedProject,
+  now: number
+): number {
+  const hasFired = scheduledFireAt !== null && scheduledFireAt <= now;
+  return hasFired ? scheduledFireAt : projectReminderAt(targetDate);
+}
+
 export function planReminders(
   { capsules, predictions, projects, settings }: Awaited,
   now: number
 ): ReminderPlan {
   const alerts = [
-    ...capsules.map(({ id, unlockAt }) => alertFor('capsule', id, unlockAt)),
+    ...capsules.map(({ id, unlockAt }) => createAlert('capsule', id, unlockAt)),
     ...predictions.map(({ id, revealAt }) =>
-      alertFor('prediction', id, revealAt)
+      createAlert('prediction', id, revealAt)
     ),
-    ...projects.map(({ id, targetDate }) =>
-      alertFor('project', id, projectReminderAt(targetDate))
+    ...projects.map(project =>
+      createAlert('project', project.id, getProjectFireAt(project, now))
     )
   ].sort((a, b) => a.fireAt - b.fireAt || (a.id < b.id ? -1 : 1));
   return {

@@ -76,5 +76,14 @@ export const MIGRATIONS: string[][] = [
       judgedAt INTEGER,
       statement BLOB NOT NULL
     )`
+  ],
+  // Version 2
+  [
+    `CREATE TABLE projectAlerts (
+      projectId TEXT PRIMARY KEY NOT NULL
+        REFERENCES projects (id) ON DELETE CASCADE,
+      targetDate TEXT NOT NULL,
+      fireAt INTEGER NOT NULL
+    )`
   ]
 ];

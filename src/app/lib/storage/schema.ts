@@ -83,6 +83,13 @@ export const projectPhotos = sqliteTable('projectPhotos', {
   file: text().notNull()
 });
 
+/** The last alert scheduled for each project. Not included in backups. */
+export const projectAlerts = sqliteTable('projectAlerts', {
+  projectId: text().primaryKey(),
+  targetDate: text().notNull(),
+  fireAt: integer().notNull()
+});
+
 export const predictions = sqliteTable('predictions', {
   id: text().primaryKey(),
   category: text().$type<PredictionCategory>().notNull(),
