@@ -25,6 +25,9 @@ export function createSystem(handset: Handset, host: Host): System {
     },
     keepAwake: () => hold('awakeHolds'),
     shieldScreen: () => hold('shieldHolds'),
+    // The simulated phone presents no native modals.
+    hideNativeModals: () => () => {},
+    dismissNativeModals: () => {},
     haptic: () => {},
     openSettings: async settingsPage => handset.set({ settingsPage })
   };

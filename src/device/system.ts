@@ -6,6 +6,7 @@ import * as Capture from 'expo-screen-capture';
 import { AppState, type AppStateStatus, Linking, Platform } from 'react-native';
 import type { Unsubscribe } from '~/app/lib/services/clock';
 import type { Presence, Region, System } from '~/app/lib/services/system';
+import { appLockModule } from './appLockModule';
 
 const ANDROID_12 = 31;
 const FULL_BLUR = 1;
@@ -74,6 +75,16 @@ export const system: System = {
           if (wasLast) await Capture.disableAppSwitcherProtectionAsync();
         }
       ),
+
+  hideNativeModals() {
+    if (isAndroid) return () => {};
+    ignoreFailure(appLockModule.setModalsHiddenAsync(true));
+    return () => ignoreFailure(appLockModule.setModalsHiddenAsync(false));
+  },
+
+  dismissNativeModals() {
+    if (!isAndroid) ignoreFailure(appLockModule.dismissModalsAsync());
+  },
 
   haptic: kind =>
     ignoreFailure(

@@ -53,6 +53,12 @@ export const clock = {
       timeZone: clock.timeZone()
     });
     expect(year).toMatch(/^20\d\d$/);
+  },
+
+  async 'counts the time since boot in milliseconds'({ clock, owner, expect }) {
+    const startTime = clock.getTimeSinceBoot();
+    await owner.wait(60_000);
+    expect(clock.getTimeSinceBoot() - startTime).toBeGreaterThanOrEqual(59_999);
   }
 };
 

@@ -13,13 +13,13 @@ const PRESENCES = ['active', 'inactive', 'background'];
 /** Steps are presences, `prompted`, answers, and seconds on one or both clocks. */
 function after(steps, enabled = true) {
   let state = atLaunch(enabled, 'active');
-  let now = { wall: 0, uptime: 0 };
+  let now = { wall: 0, sinceBoot: 0 };
   for (const step of steps) {
     if (typeof step !== 'string') {
-      const { wall = step, uptime = step } = step;
+      const { wall = step, sinceBoot = step } = step;
       now = {
         wall: now.wall + wall * 1000,
-        uptime: now.uptime + uptime * 1000
+        sinceBoot: now.sinceBoot + sinceBoot * 1000
       };
     } else if (PRESENCES.includes(step)) {
       state = nextState(state, { type: 'presence', presence: step }, now);
@@ -72,14 +72,18 @@ test.each([
     'prompts'
   ],
   [
-    'sleep, which stops uptime',
-    [...IN, ...away({ wall: 600, uptime: 1 })],
+    'a clock moved forward',
+    [...IN, ...away({ wall: 600, sinceBoot: 1 })],
     'prompts'
   ],
-  ['a clock moved back', [...IN, ...away({ wall: -1, uptime: 5 })], 'prompts'],
+  [
+    'a clock moved back',
+    [...IN, ...away({ wall: -1, sinceBoot: 5 })],
+    'prompts'
+  ],
   [
     'a clock put back to just after leaving',
-    [...IN, ...away({ wall: 5, uptime: 600 })],
+    [...IN, ...away({ wall: 5, sinceBoot: 600 })],
     'prompts'
   ],
   [
@@ -131,7 +135,10 @@ test('only a success opens it, and while off it never shuts', () => {
         'failed',
         'noPasscode'
       ),
-      fc.record({ wall: fc.integer({ min: -99, max: 99 }), uptime: fc.nat(99) })
+      fc.record({
+        wall: fc.integer({ min: -99, max: 99 }),
+        sinceBoot: fc.nat(99)
+      })
     ),
     { size: 'medium' }
   );

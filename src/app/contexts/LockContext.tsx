@@ -50,11 +50,24 @@ export function LockProvider({
     return enabled ? system.shieldScreen() : undefined;
   }, [enabled, lock, system]);
 
-  const locked = isCovered(state);
-  const status = useMemo(() => ({ locked, ask: lock.ask }), [lock, locked]);
+  const covered = isCovered(state);
+
+  // Native modals render above the cover. They are hidden during a short
+  // absence, which preserves their state, and dismissed once the app locks.
+  useEffect(() => {
+    return covered ? system.hideNativeModals() : undefined;
+  }, [covered, system]);
+  useEffect(() => {
+    if (state.locked) system.dismissNativeModals();
+  }, [state.locked, system]);
+
+  const status = useMemo(
+    () => ({ locked: covered, ask: lock.ask }),
+    [lock, covered]
+  );
   return (
     <LockContext value={status}>
-      <Curtain cover={locked ? renderCover(state) : null}>{children}</Curtain>
+      <Curtain cover={covered ? renderCover(state) : null}>{children}</Curtain>
     </LockContext>
   );
 }

@@ -46,6 +46,9 @@ const newPhone = () => ({
   players: new Set(),
   awakeTags: new Set(),
   shielded: false,
+  /** When true, the share sheet stays presented as `modal`. */
+  keepsShareSheetOpen: false,
+  modal: null,
   settingsPage: null,
   dialog: null
 });

@@ -35,6 +35,19 @@ export const ExpoScreenCapture = isIos
     }
   : { preventScreenCapture: shield, allowScreenCapture: unshield };
 
+export const AppLock = {
+  getTimeSinceBootMs: () => performance.now() + phone.elapsed,
+  ...(isIos && {
+    async setModalsHiddenAsync(isHidden) {
+      if (phone.modal) phone.modal.isHidden = isHidden;
+    },
+    async dismissModalsAsync() {
+      phone.modal?.cancel();
+      phone.modal = null;
+    }
+  })
+};
+
 export const ExpoHaptics = {
   impactAsync: jest.fn(async () => {}),
   notificationAsync: jest.fn(async () => {})
@@ -92,5 +105,8 @@ Linking.sendIntent.mockImplementation(async action => {
 });
 
 jest.spyOn(Share, 'share').mockImplementation(async ({ message }) => {
+  if (phone.keepsShareSheetOpen) {
+    return new Promise(cancel => (phone.modal = { cancel, isHidden: false }));
+  }
   phone.shared.push({ content: message });
 });

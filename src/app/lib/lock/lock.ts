@@ -29,7 +29,7 @@ export function createLock(
   const listeners = new Set<() => void>();
 
   const tell = (event: LockEvent): void => {
-    const now = { wall: clock.now(), uptime: clock.uptime() };
+    const now = { wall: clock.now(), sinceBoot: clock.getTimeSinceBoot() };
     state = nextState(state, event, now);
     listeners.forEach(listener => listener());
   };

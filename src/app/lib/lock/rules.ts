@@ -2,10 +2,10 @@ import type { Presence } from '../services/system';
 
 const LOCK_AFTER_MS = 60_000;
 
-/** Both clocks: the owner can move one, and the other stops during sleep. */
+/** Two clock readings in milliseconds. The user can change only `wall`. */
 export interface Moment {
   wall: number;
-  uptime: number;
+  sinceBoot: number;
 }
 
 /** `noPasscode`: the phone has nothing left to check its owner with. */
@@ -44,9 +44,11 @@ export const isPromptDue = ({ locked, presence, prompt }: LockState): boolean =>
 
 function hasLapsed({ enabled, leftAt }: LockState, now: Moment): boolean {
   if (!enabled || !leftAt) return false;
-  const wall = now.wall - leftAt.wall;
-  const uptime = now.uptime - leftAt.uptime;
-  return wall < 0 || Math.max(wall, uptime) >= LOCK_AFTER_MS;
+  const wallElapsed = now.wall - leftAt.wall;
+  const monotonicElapsed = now.sinceBoot - leftAt.sinceBoot;
+  return (
+    wallElapsed < 0 || Math.max(wallElapsed, monotonicElapsed) >= LOCK_AFTER_MS
+  );
 }
 
 function afterMove(

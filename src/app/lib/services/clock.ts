@@ -5,6 +5,8 @@ export interface Clock {
   now(): number;
   /** Milliseconds that only go forward. They stop while the phone sleeps. */
   uptime(): number;
+  /** Monotonic milliseconds that include sleep. A native call, unlike `uptime`. */
+  getTimeSinceBoot(): number;
   /** The phone's IANA time zone, which can differ from the one `Date` uses. */
   timeZone(): string;
 }

@@ -28,6 +28,13 @@ export interface System {
   keepAwake(): Unsubscribe;
   /** Hides the app in the app switcher until the result is called. */
   shieldScreen(): Unsubscribe;
+  /**
+   * Hides the share sheet, picker or popover that iOS presents above the app's
+   * views, until the result is called. Does nothing on Android.
+   */
+  hideNativeModals(): Unsubscribe;
+  /** Dismisses those modals. Their pending calls settle as cancelled. */
+  dismissNativeModals(): void;
   haptic(kind: 'seal' | 'reveal'): void;
   /** `exactAlarms` is a page on Android only. */
   openSettings(page: 'app' | 'exactAlarms'): Promise<void>;
