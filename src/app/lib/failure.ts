@@ -2,6 +2,7 @@
 export type FailureCode =
   | 'cancelled'
   | 'damaged'
+  | 'readFailed'
   | 'noSpace'
   | 'notFound'
   | 'stillLocked'

@@ -2,6 +2,7 @@ export default {
   cancelled: 'Canceled. Nothing was changed.',
   damaged:
     'This item is damaged and cannot be opened. Merging a backup can bring it back.',
+  readFailed: 'This phone could not read the file. Restart it and try again.',
   noSpace: 'Not enough space. Free some storage and try again.',
   notFound: 'This is no longer on this phone.',
   stillLocked: 'This is still locked.',

@@ -4,6 +4,8 @@ export default {
   cancelled: 'Cancelado. No se cambió nada.',
   damaged:
     'Este elemento está dañado y no se puede abrir. Puedes recuperarlo combinando una copia de seguridad.',
+  readFailed:
+    'El teléfono no ha podido leer el archivo. Reinícialo y vuelve a intentarlo.',
   noSpace: 'No hay espacio suficiente. Libera un poco e inténtalo de nuevo.',
   notFound: 'Esto ya no está en este teléfono.',
   stillLocked: 'Aún no se puede abrir.',

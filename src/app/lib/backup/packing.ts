@@ -8,7 +8,7 @@ import type { Step } from '../job';
 import type { Journal } from '../journal/journal';
 import { type Place, unsealField } from '../storage/fields';
 import { capsules, predictions, projects } from '../storage/schema';
-import { readSealedFile } from '../storage/sealedFiles';
+import { tryReadSealedFile } from '../storage/sealedFiles';
 import { damagedFile, type DamagedPart } from './damage';
 import { forEachRow, type Inventory } from './inventory';
 import { isLostText } from './lost';
@@ -93,8 +93,13 @@ export async function packFrames(
 
   for (const item of media) {
     await writer().add(item);
-    const copied = readSealedFile(journal, item, writer().media, step);
-    if ((await unlessDamaged(copied)) === null) damage.push(damagedFile(item));
+    const isCopied = await tryReadSealedFile(
+      journal,
+      item,
+      writer().media,
+      step
+    );
+    if (!isCopied) damage.push(damagedFile(item));
   }
   return damage;
 }

@@ -13,14 +13,23 @@ export async function requireSpace(files: Files, bytes: number): Promise<void> {
 export const removeQuietly = (files: Files, uri: string): Promise<void> =>
   files.remove(uri).catch(() => {});
 
+function throwReadFailed(): never {
+  throw new Failure('readFailed');
+}
+
+/** Opens `uri` for the duration of `consume`. I/O errors throw `readFailed`. */
 export async function openFile<T>(
   files: Files,
   uri: string,
   consume: (file: ByteRange) => Promise<T>
 ): Promise<T> {
-  const reader = await files.open(uri);
+  const reader = await files.open(uri).catch(throwReadFailed);
   try {
-    return await consume(reader);
+    return await consume({
+      size: reader.size,
+      read: (offset, length) =>
+        reader.read(offset, length).catch(throwReadFailed)
+    });
   } finally {
     await reader.close();
   }

@@ -7,6 +7,7 @@ import {
   nameDamage
 } from '../backup/damage';
 import { forEachRow, takeInventory } from '../backup/inventory';
+import { nowhere } from '../bytes/streams';
 import { type Draft, loadDraft } from '../drafts/draft';
 import { unlessDamaged } from '../failure';
 import { type Job, mapPaced, pace, type Step } from '../job';
@@ -14,7 +15,7 @@ import { countRecords, type RecordCounts } from '../journal/contents';
 import type { Journal } from '../journal/journal';
 import { type Place, unsealField } from '../storage/fields';
 import { capsules, predictions, projects } from '../storage/schema';
-import { isFileSound } from '../storage/sealedFiles';
+import { tryReadSealedFile } from '../storage/sealedFiles';
 import { listProjectsLackingBefore } from '../traveler/projects';
 
 export interface Checkup {
@@ -68,7 +69,8 @@ async function checkDraft(
 ): Promise<Checkup['draftDamage']> {
   const parts: Checkup['draftDamage'] = fields ? [] : ['body'];
   for (const file of attachments) {
-    if (!(await isFileSound(journal, file, step))) parts.push(file.kind);
+    if (!(await tryReadSealedFile(journal, file, nowhere, step)))
+      parts.push(file.kind);
   }
   return parts;
 }
@@ -92,7 +94,7 @@ export const checkEverything = (
 
     const damaged = await checkTexts(journal, step);
     for (const file of media) {
-      if (!(await isFileSound(journal, file, step))) {
+      if (!(await tryReadSealedFile(journal, file, nowhere, step))) {
         damaged.push(damagedFile(file));
       }
     }

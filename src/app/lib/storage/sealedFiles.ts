@@ -8,7 +8,7 @@ import {
   pipe
 } from '../bytes/streams';
 import { seal, unseal } from '../codec/codec';
-import { Failure, unlessDamaged } from '../failure';
+import { Failure, failureCode, unlessDamaged } from '../failure';
 import { mapPaced, pace, type Step } from '../job';
 import type { Journal } from '../journal/journal';
 import { isIntact } from './database';
@@ -83,7 +83,30 @@ export async function readSealedFile(
   if (moved !== sealed.bytes) throw new Failure('damaged');
 }
 
-/** Decrypts a file into nowhere. */
+/**
+ * Like `readSealedFile`, but returns false when the file is damaged or the disk
+ * fails to read it. Errors from `sink` and `step` still throw.
+ */
+export async function tryReadSealedFile(
+  journal: Journal,
+  sealed: SealedFile,
+  sink: ByteSink,
+  step: Step
+): Promise<boolean> {
+  try {
+    await readSealedFile(journal, sealed, sink, step);
+    return true;
+  } catch (error) {
+    const code = failureCode(error);
+    if (code === 'damaged' || code === 'readFailed') return false;
+    throw error;
+  }
+}
+
+/**
+ * Returns whether the file decrypts. `readFailed` still throws, because a merge
+ * replaces unsound files and an I/O error can be transient.
+ */
 export const isFileSound = async (
   journal: Journal,
   sealed: SealedFile,
