@@ -18,7 +18,7 @@ import { findPayload } from '~/app/lib/archive/zipReader';
 import type { ByteRange } from '~/app/lib/bytes/ranges';
 import { failureCode } from '~/app/lib/failure';
 import { pace } from '~/app/lib/job';
-import { breathe } from './breathe';
+import { browserEventLoop } from './eventLoop';
 import { ciphers } from './webCiphers';
 
 export interface ListedMedia {
@@ -60,7 +60,7 @@ async function fill(
   const attachments = new Map<string, ListedMedia[]>();
   const photos = new Map<string, ListedMedia[]>();
   const step = pace(
-    { clock: { uptime: () => performance.now() }, system: { breathe } },
+    { clock: { uptime: () => performance.now() }, system: browserEventLoop },
     archive.plain.size,
     { onProgress }
   );

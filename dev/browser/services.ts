@@ -9,7 +9,7 @@ import { createTestStore } from '../handset/store';
 import { createSystem } from '../handset/system';
 import { createBiometrics } from './biometrics';
 import { createCamera } from './Camera';
-import { breathe } from '../../opener/breathe';
+import { browserEventLoop } from '../../opener/eventLoop';
 import { ciphers } from '../../opener/webCiphers';
 import DateTimePicker from './DateTimePicker';
 import { createBrowserFiles } from './files';
@@ -39,7 +39,7 @@ export function createStandIns(handset: Handset): Handed {
       sharing: createSharing(handset, files),
       system: createSystem(handset, {
         region,
-        breathe,
+        ...browserEventLoop,
         reload: async () => location.reload()
       })
     },

@@ -1,9 +1,9 @@
 import type { Unsubscribe } from '~/app/lib/services/clock';
-import type { System } from '~/app/lib/services/system';
+import type { EventLoop, System } from '~/app/lib/services/system';
 import type { Handset } from './handset';
 
 /** What the machine that runs the simulation supplies. */
-type Host = Pick<System, 'region' | 'breathe' | 'reload'>;
+type Host = EventLoop & Pick<System, 'region' | 'reload'>;
 
 export function createSystem(handset: Handset, host: Host): System {
   const hold = (counter: 'awakeHolds' | 'shieldHolds'): Unsubscribe => {

@@ -42,7 +42,10 @@ export function createNodeServices(
         weekStartsOn: 0,
         uses24HourClock: false
       }),
-      breathe: () => setImmediate(),
+      // Shorter than one chunk takes, so a job yields after every chunk. V8
+      // finishes garbage collection between tasks, which bounds peak memory.
+      timeSliceMs: 0.25,
+      yieldToEventLoop: () => setImmediate(),
       reload: needsPerson
     }),
     biometrics: {

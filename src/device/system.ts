@@ -7,6 +7,7 @@ import { AppState, type AppStateStatus, Linking, Platform } from 'react-native';
 import type { Unsubscribe } from '~/app/lib/services/clock';
 import type { Presence, Region, System } from '~/app/lib/services/system';
 import { appLockModule } from './appLockModule';
+import { eventLoop } from './eventLoop';
 
 const ANDROID_12 = 31;
 const FULL_BLUR = 1;
@@ -37,6 +38,7 @@ const toPresence = (state: AppStateStatus): Presence =>
   state === 'background' || state === 'inactive' ? state : 'active';
 
 export const system: System = {
+  ...eventLoop,
   os: isAndroid ? 'android' : 'ios',
 
   region() {
@@ -57,13 +59,6 @@ export const system: System = {
     );
     return () => changes.remove();
   },
-
-  // `setImmediate` is a microtask, and Android stops timers in the background.
-  breathe: () =>
-    new Promise(resolve => {
-      if (isAndroid) requestIdleCallback(() => resolve());
-      else setTimeout(resolve, 0);
-    }),
 
   keepAwake: holds(activateKeepAwakeAsync, deactivateKeepAwake),
 

@@ -18,7 +18,7 @@ export const system = {
     expect(system.presence()).toBe('active');
     await owner.leave();
     expect(system.presence()).toBe('background');
-    await system.breathe();
+    await system.yieldToEventLoop();
     await owner.comeBack();
     stop();
     await owner.leave();
@@ -46,7 +46,7 @@ export const system = {
 export const clock = {
   async 'gives milliseconds and a known zone'({ clock, system, expect }) {
     const before = clock.uptime();
-    await system.breathe();
+    await system.yieldToEventLoop();
     expect(clock.uptime()).toBeGreaterThanOrEqual(before);
     const year = new Date(clock.now()).toLocaleString('en', {
       year: 'numeric',

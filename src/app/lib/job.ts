@@ -1,5 +1,6 @@
 import { Failure } from './failure';
 import type { Services } from './services';
+import type { EventLoop } from './services/system';
 
 /** How a screen watches and cancels long work. */
 export interface Job {
@@ -13,14 +14,8 @@ export type Step = (amount: number) => Promise<void>;
 
 interface Pacing {
   clock: Pick<Services['clock'], 'uptime'>;
-  system: Pick<Services['system'], 'breathe'>;
+  system: EventLoop;
 }
-
-/**
- * Far less than a frame, because the garbage collector also finishes its work
- * in the pauses, and spent chunks pile up until it does.
- */
-const SLICE_MS = 2;
 
 /** Paces work of a known total, so that the screen keeps answering. */
 export function pace(
@@ -29,13 +24,13 @@ export function pace(
   { signal, onProgress }: Job = {}
 ): Step {
   let done = 0;
-  let lastBreath = clock.uptime();
+  let sliceStart = clock.uptime();
   return async amount => {
     done += amount;
     onProgress?.(done < total ? done / total : 1);
-    if (clock.uptime() - lastBreath >= SLICE_MS) {
-      await system.breathe();
-      lastBreath = clock.uptime();
+    if (clock.uptime() - sliceStart >= system.timeSliceMs) {
+      await system.yieldToEventLoop();
+      sliceStart = clock.uptime();
     }
     if (signal?.aborted) throw new Failure('cancelled');
   };

@@ -93,7 +93,7 @@ function createCollection(journal: Journal): Collection {
         if (reading() && clock.uptime() - publishedAt >= PUBLISH_MS) {
           publish();
           // Counted from after the redraw, or a slow phone would do little else.
-          await system.breathe();
+          await system.yieldToEventLoop();
           publishedAt = clock.uptime();
         }
         await step(0);

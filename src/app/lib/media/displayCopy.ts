@@ -45,7 +45,7 @@ export const queueDisplayCopy = (
   turns.runExclusive(
     async () => {
       // A small file ends before its pacing would let the screen draw.
-      if (!signal.aborted) await journal.services.system.breathe();
+      if (!signal.aborted) await journal.services.system.yieldToEventLoop();
       return makeDisplayCopy(journal, sealed, { signal });
     },
     1,

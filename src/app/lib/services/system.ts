@@ -17,13 +17,18 @@ export interface Region {
   uses24HourClock: boolean;
 }
 
-export interface System {
+export interface EventLoop {
+  /** How long a job runs between yields. Depends on the latency of a yield. */
+  timeSliceMs: number;
+  /** Lets input handling and rendering run. Resolves in the background too. */
+  yieldToEventLoop(): Promise<void>;
+}
+
+export interface System extends EventLoop {
   os: 'ios' | 'android';
   region(): Region;
   presence(): Presence;
   onPresence(listener: (presence: Presence) => void): Unsubscribe;
-  /** Lets touches and drawing run. Resolves in the background too. */
-  breathe(): Promise<void>;
   /** Keeps the screen on until the result is called. */
   keepAwake(): Unsubscribe;
   /** Hides the app in the app switcher until the result is called. */
