@@ -1,3 +1,4 @@
+import { PROJECT_TYPES } from '~/app/lib/traveler/kinds';
 import {
   expectSealed,
   fillCapsule,
@@ -6,6 +7,7 @@ import {
 } from './flows/compose';
 import { createGuide, TOUR } from './flows/tour';
 import { expect, test } from './support';
+import { findClippedPlaceholders } from './support/layout';
 
 const PHONES = {
   'a small Android phone, in Spanish, with doubled text': {
@@ -39,6 +41,42 @@ for (const [name, { handset, ...context }] of Object.entries(PHONES)) {
           })
         ));
     }
+  });
+}
+
+for (const locale of ['en-US', 'es-ES']) {
+  test.describe(`at 320 points with doubled text, in ${locale}`, () => {
+    test.use({ locale, viewport: { width: 320, height: 568 } });
+
+    async function startGuide(phone) {
+      const guide = createGuide(phone, { locale, onStop: async () => {} });
+      await guide.start({ premium: true, textScale: 2 });
+      return guide;
+    }
+
+    test('the capsule title placeholder fits', async ({ page, phone }) => {
+      const guide = await startGuide(phone);
+      await guide.tab('create.title');
+      await guide.tap('create.blank.name');
+      await page.getByPlaceholder(guide.t('create.form.titleHint')).waitFor();
+
+      expect(await page.evaluate(findClippedPlaceholders)).toEqual([]);
+    });
+
+    test('every project title placeholder fits', async ({ page, phone }) => {
+      const guide = await startGuide(phone);
+      await guide.tab('more.title');
+      await guide.tap('traveler.title');
+      await guide.tap('traveler.add');
+
+      for (const type of PROJECT_TYPES) {
+        await guide.find('radio', guide.t(`traveler.types.${type}`)).click();
+        await page
+          .getByPlaceholder(guide.t(`traveler.form.examples.${type}`))
+          .waitFor();
+        expect(await page.evaluate(findClippedPlaceholders)).toEqual([]);
+      }
+    });
   });
 }
 

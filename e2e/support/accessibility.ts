@@ -1,6 +1,10 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
-import { findLayoutFaults, findTextFaults } from './layout';
+import {
+  findClippedPlaceholders,
+  findLayoutFaults,
+  findTextFaults
+} from './layout';
 
 async function findAxeFaults(page: Page) {
   const { violations } = await new AxeBuilder({ page })
@@ -31,7 +35,8 @@ export async function expectAccessible(page: Page) {
         async () => [
           ...(await findAxeFaults(page)),
           ...(await page.evaluate(findLayoutFaults)),
-          ...(await page.evaluate(findTextFaults))
+          ...(await page.evaluate(findTextFaults)),
+          ...(await page.evaluate(findClippedPlaceholders))
         ],
         `accessibility in the ${colorScheme} theme`
       )

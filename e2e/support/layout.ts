@@ -112,3 +112,20 @@ export function findTextFaults() {
   }
   return [...faults];
 }
+
+/** Returns a fault for each single-line input whose placeholder overflows it. */
+export function findClippedPlaceholders() {
+  const canvas = document.createElement('canvas').getContext('2d')!;
+  const faults: string[] = [];
+  for (const input of document.querySelectorAll('input')) {
+    if (!input.placeholder || !input.checkVisibility()) continue;
+    const { font, paddingLeft, paddingRight } = getComputedStyle(input);
+    canvas.font = font;
+    const contentWidth =
+      input.clientWidth - parseFloat(paddingLeft) - parseFloat(paddingRight);
+    if (canvas.measureText(input.placeholder).width > contentWidth) {
+      faults.push(`The placeholder "${input.placeholder}" is clipped`);
+    }
+  }
+  return faults;
+}

@@ -132,3 +132,23 @@ export async function longTitles(guide: Guide) {
   await tab('timeline.title');
   await stop('Timeline, once due', 'timeline.sections.missed');
 }
+
+export async function visitSealingScene(guide: Guide) {
+  await guide.start({ os: 'ios' });
+  await guide.tab('create.title');
+  await guide.tap('create.blank.name');
+  await guide.type('create.form.title', 'Title');
+  await guide.type('create.form.letter', 'Letter');
+  await guide.page.evaluate(() => {
+    // Drops the timer that closes the scene when motion is reduced.
+    const SCENE_DURATION_MS = 600;
+    const { setTimeout } = window;
+    window.setTimeout = (callback, delayMs) =>
+      delayMs === SCENE_DURATION_MS ? 0 : setTimeout(callback, delayMs);
+  });
+  await guide.tap('create.form.seal');
+  await guide.stop(
+    'sealing scene',
+    guide.find('dialog', guide.t('create.sealed.title'))
+  );
+}

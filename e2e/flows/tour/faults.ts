@@ -36,3 +36,68 @@ export async function faults(guide: Guide) {
   await tap('create.form.seal');
   await stop('a draft that was not saved', button('common.retry'));
 }
+
+export async function visitCrashScreen(guide: Guide) {
+  await guide.start({ samples: 2 });
+  await guide.page.evaluate(() => {
+    // The Settings screen reads `system.os` while it renders.
+    Object.defineProperty(window.services.system, 'os', {
+      get() {
+        throw new Error('Injected render error');
+      }
+    });
+  });
+  await guide.tab('more.title');
+  await guide.tap('settings.title');
+  await guide.stop('crash screen', 'recovery.crash.text');
+}
+
+/**
+ * Launches the app with every SQL statement that contains `sqlFragment` stubbed.
+ * The stub rejects with `errorMessage` if that is set, and else returns no rows.
+ */
+async function launchWithStubbedQuery(
+  guide: Guide,
+  stub: { sqlFragment: string; errorMessage?: string }
+) {
+  const { phone, page } = guide;
+  await guide.start({ samples: 'month' });
+  // A busy keystore defers the database connection until Retry is pressed.
+  await phone.set({ keystore: 'busy' });
+  await phone.relaunch();
+  await page.evaluate(({ sqlFragment, errorMessage }) => {
+    const { sql } = window.services;
+    const { open } = sql;
+    sql.open = async name => {
+      const connection = await open(name);
+      return {
+        ...connection,
+        async query(statement, params) {
+          if (!statement.includes(sqlFragment)) {
+            return connection.query(statement, params);
+          }
+          if (errorMessage) throw new Error(errorMessage);
+          return [];
+        }
+      };
+    };
+  }, stub);
+  await phone.set({ keystore: 'working' });
+  await guide.tap('common.retry');
+}
+
+export async function visitCorruptDatabaseScreen(guide: Guide) {
+  await launchWithStubbedQuery(guide, {
+    sqlFragment: 'from "predictions"',
+    errorMessage: 'database disk image is malformed'
+  });
+  await guide.stop('corrupt table', 'recovery.partlyUnreadable.title');
+}
+
+export async function visitMissingProjectScreen(guide: Guide) {
+  await launchWithStubbedQuery(guide, { sqlFragment: '"projects"."id" = ?' });
+  await guide.tab('more.title');
+  await guide.tap('traveler.title');
+  await guide.find('button', 'Basil on the windowsill').click();
+  await guide.stop('missing project', 'traveler.gone');
+}

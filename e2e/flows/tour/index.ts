@@ -1,8 +1,13 @@
 // A tour of every screen and sheet. Each leg starts on a new phone.
 import { backups, damage } from './archives';
-import { collection, longTitles, writing } from './capsules';
+import { collection, longTitles, visitSealingScene, writing } from './capsules';
 import { predictions, traveler } from './extras';
-import { faults } from './faults';
+import {
+  faults,
+  visitCorruptDatabaseScreen,
+  visitCrashScreen,
+  visitMissingProjectScreen
+} from './faults';
 import { firstLaunch, lockAndRecovery, plans } from './plans';
 
 export { createGuide } from './guide';
@@ -10,6 +15,7 @@ export { createGuide } from './guide';
 export const TOUR = {
   firstLaunch,
   writing,
+  sealingScene: visitSealingScene,
   collection,
   longTitles,
   traveler,
@@ -18,5 +24,8 @@ export const TOUR = {
   backups,
   damage,
   faults,
+  crashScreen: visitCrashScreen,
+  corruptDatabase: visitCorruptDatabaseScreen,
+  missingProject: visitMissingProjectScreen,
   lockAndRecovery
 };

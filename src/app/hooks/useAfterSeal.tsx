@@ -35,9 +35,10 @@ export function useAfterSeal(): (capsule: CapsuleFields) => Promise<void> {
       ),
       { dismissable: false }
     );
+    // The toast comes last, or it would cover the title of the alerts sheet.
+    await offerAlerts(journal);
     toast(
       t('create.sealed.toast', { date: format.dateTime(capsule.unlockAt) })
     );
-    await offerAlerts(journal);
   };
 }

@@ -56,7 +56,7 @@ export default {
   form: {
     heading: 'New capsule',
     title: 'Title',
-    titleHint: 'What you will see while you wait',
+    titleHint: 'Give it a name',
     letter: 'Letter',
     letterHint: 'Dear future me,',
     category: 'Category',

@@ -45,13 +45,13 @@ export default {
   form: {
     title: 'Title',
     examples: {
-      fitness: 'Ninety days of training',
+      fitness: 'Getting stronger',
       homeRenovation: 'The old kitchen',
       plantGrowth: 'The lemon tree',
       babyGrowth: 'The first year',
       petGrowth: 'Luna grows up',
       hair: 'Growing it out',
-      other: 'The view from my window'
+      other: 'My street'
     },
     type: 'Type',
     start: 'Start project',

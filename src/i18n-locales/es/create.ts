@@ -58,7 +58,7 @@ export default {
   form: {
     heading: 'Nueva cápsula',
     title: 'Título',
-    titleHint: 'Lo que verás mientras esperas',
+    titleHint: 'Ponle un nombre',
     letter: 'Carta',
     letterHint: 'Hola, yo del futuro:',
     category: 'Categoría',

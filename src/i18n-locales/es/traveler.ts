@@ -47,13 +47,13 @@ export default {
   form: {
     title: 'Título',
     examples: {
-      fitness: 'Noventa días de entrenamiento',
+      fitness: 'Reto de 90 días',
       homeRenovation: 'La cocina vieja',
       plantGrowth: 'El limonero',
       babyGrowth: 'El primer año',
-      petGrowth: 'Luna se hace mayor',
-      hair: 'Me lo dejo crecer',
-      other: 'La vista desde mi ventana'
+      petGrowth: 'Luna crece',
+      hair: 'Mi melena',
+      other: 'Mi calle'
     },
     type: 'Tipo',
     start: 'Empezar proyecto',
