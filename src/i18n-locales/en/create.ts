@@ -56,7 +56,7 @@ export default {
   form: {
     heading: 'New capsule',
     title: 'Title',
-    titleHint: 'Give it a name',
+    titleHint: 'Open when…',
     letter: 'Letter',
     letterHint: 'Dear future me,',
     category: 'Category',

@@ -58,7 +58,7 @@ export default {
   form: {
     heading: 'Nueva cápsula',
     title: 'Título',
-    titleHint: 'Ponle un nombre',
+    titleHint: 'Ábrela cuando…',
     letter: 'Carta',
     letterHint: 'Hola, yo del futuro:',
     category: 'Categoría',
