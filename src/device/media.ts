@@ -1,25 +1,10 @@
-import {
-  getRecordingPermissionsAsync,
-  requestRecordingPermissionsAsync
-} from 'expo-audio';
 import { Directory } from 'expo-file-system';
 import * as Picker from 'expo-image-picker';
 import { randomUUID } from 'react-native-quick-crypto';
 import { removeQuietly } from '~/app/lib/bytes/fileStreams';
 import type { Media, PlainMedia } from '~/app/lib/services/media';
 import { copyIntoInbox, files, INBOX, PICKER_FOLDER } from './files';
-import { currentPermission, promptAnswer } from './permissions';
-
-const PERMISSIONS = {
-  camera: {
-    read: Picker.getCameraPermissionsAsync,
-    ask: Picker.requestCameraPermissionsAsync
-  },
-  microphone: {
-    read: getRecordingPermissionsAsync,
-    ask: requestRecordingPermissionsAsync
-  }
-};
+import { getMediaPermission, requestMediaPermission } from './mediaPermissions';
 
 /** JPEG and H.264 from an iPhone, so that an export opens anywhere. */
 const PORTABLE: Picker.ImagePickerOptions = {
@@ -101,15 +86,8 @@ const pickFromLibrary = (what: keyof typeof CHOICES): Promise<PlainMedia[]> =>
 let picking = false;
 
 export const media: Media = {
-  permission: async access =>
-    access === 'photos'
-      ? 'granted'
-      : currentPermission(await PERMISSIONS[access].read()),
-
-  requestPermission: async access =>
-    access === 'photos'
-      ? 'granted'
-      : promptAnswer(await PERMISSIONS[access].ask()),
+  permission: getMediaPermission,
+  requestPermission: requestMediaPermission,
 
   async pick(what) {
     // A second pick would clear away the first one's files.
