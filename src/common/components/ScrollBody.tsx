@@ -11,6 +11,8 @@ export default function ScrollBody({
     <KeyboardAwareScrollView
       tabIndex={0}
       bottomOffset={56}
+      // By default, hiding the keyboard restores the offset from before focus.
+      disableScrollOnKeyboardHide
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
       contentContainerStyle={{ flexGrow: 1 }}

@@ -19,6 +19,7 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 import { DismissContext } from '../contexts/SheetContext';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useScrollToFocusedInput } from '../hooks/useScrollToFocusedInput';
 import { type Hue, HUES } from '../palette';
 import ButtonRow from './ButtonRow';
 import type { IconName } from './Icon';
@@ -53,8 +54,12 @@ export default function Sheet({
   const { top, bottom } = useSafeAreaInsets();
   const typing = useKeyboardState(keyboard => keyboard.isVisible);
   const low = useSafeAreaFrame().height < SHORT_SCREEN || typing || compact;
-  const [room, setRoom] = useState(Infinity);
-  const [needed, setNeeded] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const { scrollViewRef, contentRef } = useScrollToFocusedInput(
+    viewportHeight,
+    contentHeight
+  );
   useAnnouncement(title);
 
   const dragged = useSharedValue(0);
@@ -117,21 +122,25 @@ export default function Sheet({
             />
           )}
           <ScrollView
+            ref={scrollViewRef}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
-            contentContainerClassName="gap-4 p-4"
-            onLayout={event => setRoom(event.nativeEvent.layout.height)}
-            onContentSizeChange={(_, height) => setNeeded(height)}
+            onLayout={event =>
+              setViewportHeight(event.nativeEvent.layout.height)
+            }
+            onContentSizeChange={(_, height) => setContentHeight(height)}
           >
-            {children}
+            <View ref={contentRef} className="gap-4 p-4">
+              {children}
+            </View>
           </ScrollView>
           {actions && (
             <>
               {/* The rule shows that the text goes on beneath the buttons. */}
               <View
                 className="h-px bg-line"
-                style={{ opacity: Number(needed > room + 1) }}
+                style={{ opacity: Number(contentHeight > viewportHeight + 1) }}
               />
               <ButtonRow className="px-4 pb-4 pt-2">{actions}</ButtonRow>
             </>

@@ -35,13 +35,15 @@ export default function NewPassphraseSheet({
           text={t('backup.passphrase.info')}
         />
       ),
+      returnKeyType: 'next',
+      submitBehavior: 'submit',
       onSubmitEditing: () => form.setFocus('repeated')
     },
     repeated: {
       label: t('backup.passphrase.repeat'),
       onSubmitEditing: handleSubmit
     }
-  };
+  } as const;
 
   return (
     <Sheet
