@@ -36,6 +36,8 @@ export interface DateTimePickerProps {
   /** `value` as the app formats it, for pickers that draw no control. */
   text: string;
   minimumDate?: Date;
+  /** On iOS, calls `onChange` once when the popover closes, not on each step. */
+  commitOnDismiss?: boolean;
   /** Gives `value` with only its date, or only its time of day, changed. */
   onChange: (value: Date) => void;
 }

@@ -3,7 +3,7 @@ import SystemPicker, {
 } from '@react-native-community/datetimepicker';
 import { set } from 'date-fns/set';
 import { startOfDay } from 'date-fns/startOfDay';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import type { DateTimePickerProps } from '~/app/nativeViews';
 import { Button, useTheme } from '~/common/ui';
@@ -44,9 +44,21 @@ const sharedOptions = (
 
 function CompactPicker(props: DateTimePickerProps): ReactElement {
   const { dark, colors } = useTheme();
+  const [pendingValue, setPendingValue] = useState<Date | null>(null);
+
+  const handleDismiss = (): void => {
+    if (pendingValue) props.onChange(pendingValue);
+    setPendingValue(null);
+  };
+
   return (
     <SystemPicker
-      {...sharedOptions(props)}
+      {...sharedOptions({
+        ...props,
+        value: pendingValue ?? props.value,
+        onChange: props.commitOnDismiss ? setPendingValue : props.onChange
+      })}
+      onDismiss={handleDismiss}
       accessibilityLabel={props.label}
       display="compact"
       accentColor={colors.primary}

@@ -79,11 +79,11 @@ test('a captured view is written only where launch sweeps', async () => {
 
 describe('the date and time picker', () => {
   const value = new Date(2030, 0, 31, 9, 30);
-  const show = mode => {
+  const renderPicker = (mode, extraProps = {}) => {
     const onChange = jest.fn();
     render(
       <DateTimePicker
-        {...{ mode, value, onChange }}
+        {...{ mode, value, onChange, ...extraProps }}
         label="Opens"
         text="Soon"
       />
@@ -108,12 +108,22 @@ describe('the date and time picker', () => {
     ['date', new Date(2032, 1, 29, 9, 30)],
     ['time', new Date(2030, 0, 31, 18, 5)]
   ])('changes only the %s', async (mode, expected) => {
-    const onChange = show(mode);
+    const onChange = renderPicker(mode);
     await pick(new Date(2032, 1, 29, 18, 5, 44));
     expect(onChange.mock.calls).toEqual([[expected]]);
   });
 
   if (isIos) {
+    test('with commitOnDismiss, reports only the final value', async () => {
+      const onChange = renderPicker('date', { commitOnDismiss: true });
+      await pick(new Date(2030, 2, 31));
+      await pick(new Date(2029, 2, 31));
+
+      fireEvent(screen.getByLabelText('Opens'), 'pickerDismiss');
+
+      expect(onChange.mock.calls).toEqual([[new Date(2029, 2, 31, 9, 30)]]);
+    });
+
     test.each([
       ['light', LIGHT_THEME, '#A84D08'],
       ['dark', DARK_THEME, '#F5A524']
@@ -133,7 +143,7 @@ describe('the date and time picker', () => {
       ['the owner leaves', () => owner.leave()],
       ['its screen closes', () => screen.unmount()]
     ])('closes its dialog when %s', async (_, close) => {
-      const onChange = show('date');
+      const onChange = renderPicker('date');
       await openDialog();
       expect(phone.dialog.mode).toBe('date');
       await act(async () => close());

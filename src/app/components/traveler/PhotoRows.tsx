@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LinkRow, Row, RowGroup, useToast } from '~/common/ui';
 import { useAttempt } from '../../hooks/useAttempt';
@@ -24,16 +24,9 @@ export default function PhotoRows({
   const showPhotos = usePhotoViewer();
   const { DateTimePicker } = useNativeViews();
   const { projectId, role, addedAt } = photo;
-  // An iPhone's picker goes on showing a refused date until it is made anew.
-  const [refusals, setRefusals] = useState(0);
 
-  const redate = async (date: Date): Promise<void> => {
-    try {
-      await setPhotoDate(journal, projectId, role, date.getTime());
-    } catch (error) {
-      setRefusals(refusals + 1);
-      throw error;
-    }
+  const savePhotoDate = async (date: Date): Promise<void> => {
+    await setPhotoDate(journal, projectId, role, date.getTime());
     toast(t('traveler.photo.dateChanged'));
   };
 
@@ -41,12 +34,12 @@ export default function PhotoRows({
     <RowGroup title={t(`traveler.photos.${role}`)}>
       <Row icon="calendar-blank-outline" label={t('traveler.photo.taken')}>
         <DateTimePicker
-          key={refusals}
+          commitOnDismiss
           mode="date"
           label={t(`traveler.photo.date.${role}`)}
           value={new Date(addedAt)}
           text={format.date(addedAt)}
-          onChange={date => attempt(() => redate(date))}
+          onChange={date => attempt(() => savePhotoDate(date))}
         />
       </Row>
       <LinkRow
