@@ -45,7 +45,6 @@ export function useMeasuredPhoto(sealed: SealedFile): MeasuredPhoto {
           uri={uri}
           label=""
           loading="eager"
-          enforceEarlyResizing
           style={GAUGE_SIZE}
           onLoad={({ source }) =>
             setResult({ uri, aspect: source.width / source.height })

@@ -20,6 +20,8 @@ export default function PrivateImage({
       accessibilityLabel={label}
       accessibilityIgnoresInvertColors
       draggable={false}
+      // Without it, iOS decodes at full size and downscales on the UI thread.
+      enforceEarlyResizing
       style={StyleSheet.absoluteFill}
       {...props}
       cachePolicy="none"

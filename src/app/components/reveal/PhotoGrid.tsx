@@ -12,10 +12,12 @@ const COLUMNS = 3;
 function Thumbnail({
   photo,
   name,
+  isFullWidth,
   onPress
 }: {
   photo: SealedFile;
   name: string;
+  isFullWidth: boolean;
   onPress: () => unknown;
 }): ReactElement {
   const { t } = useTranslation();
@@ -28,7 +30,13 @@ function Thumbnail({
       className="flex-1 overflow-hidden bg-skeleton"
       onPress={onPress}
     >
-      <CopiedPhoto copy={copy} label="" contentFit="cover" />
+      <CopiedPhoto
+        copy={copy}
+        label=""
+        contentFit="cover"
+        // Early resizing fits the view, and `cover` then upscales the result.
+        enforceEarlyResizing={!isFullWidth}
+      />
     </Touchable>
   );
 }
@@ -61,6 +69,7 @@ export default function PhotoGrid({
                 <Thumbnail
                   photo={photo}
                   name={t('media.photoOf', { number: index + 1, total })}
+                  isFullWidth={across === 1}
                   onPress={() => showPhotos(photos, index, { shareable: true })}
                 />
               </View>

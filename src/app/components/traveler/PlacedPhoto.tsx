@@ -31,7 +31,14 @@ export default function PlacedPhoto({
         transform: [{ rotate: `${degrees}deg` }, { scale }]
       }}
     >
-      <PrivateImage label="" loading="eager" autoplay={false} {...image} />
+      <PrivateImage
+        label=""
+        loading="eager"
+        autoplay={false}
+        // The shared picture is captured from this view, so quality comes first.
+        enforceEarlyResizing={false}
+        {...image}
+      />
     </View>
   );
 }

@@ -15,12 +15,7 @@ import { PROJECT_LOOKS } from './projectLooks';
 const Thumbnail = ({ photo }: { photo: ProjectPhoto }): ReactElement => (
   <View className="flex-1 overflow-hidden rounded-xl bg-skeleton">
     {/* A recycled row must not show the last project's photo meanwhile. */}
-    <SealedPhoto
-      key={photo.file}
-      sealed={photo}
-      label=""
-      enforceEarlyResizing
-    />
+    <SealedPhoto key={photo.file} sealed={photo} label="" />
   </View>
 );
 
