@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { createRescheduler } from '~/app/lib/reminders/apply';
 import { updateSettings } from '~/app/lib/settings/settings';
 import { projectAlerts } from '~/app/lib/storage/schema';
 import {
@@ -6,6 +7,7 @@ import {
   deleteProject,
   setTargetDate
 } from '~/app/lib/traveler/projects';
+import alertTexts from '~/i18n-locales/en/alerts';
 import { wallTime, zones } from '../support/calendar';
 import { reschedule } from '../support/faults';
 import { createPhone, DAY, MINUTE, START } from '../support/phone';
@@ -81,6 +83,22 @@ test('a new target date gets an alert after the first one fired', async () => {
   expect(getPendingTimes(phone, TOKYO)).toEqual(['2030-03-21 09:00']);
 });
 
+test('a postponed alert that could not be scheduled at once is not dropped', async () => {
+  const { phone, journal, projectId } = await createProjectInZone(TOKYO);
+  const rescheduleInSameProcess = createRescheduler(journal, alertTexts);
+  await rescheduleInSameProcess('all');
+  await setTargetDate(journal, projectId, '2030-06-30');
+  jest
+    .spyOn(phone.services.notifier, 'schedule')
+    .mockRejectedValueOnce(new Error('Too many alarms'));
+  await rescheduleInSameProcess('changes');
+
+  phone.pass(30 * DAY);
+  await reschedule(journal);
+
+  expect(getPendingTimes(phone, TOKYO)).toEqual(['2030-06-30 09:00']);
+});
+
 test('a fired alert is scheduled again when the clock is set back before it', async () => {
   const { phone, journal } = await createProjectInZone(TOKYO);
   setClock(phone, START + 30 * DAY);
@@ -102,24 +120,28 @@ test('deleting a project deletes its projectAlerts row', async () => {
 });
 
 test('the alert fires exactly once for any sequence of zone changes', async () => {
-  const flights = fc.array(
+  const zoneChangesArbitrary = fc.array(
     fc.record({ hours: fc.integer({ min: 0, max: 14 }), timeZone: zones }),
     { minLength: 4, maxLength: 10 }
   );
   await fc.assert(
-    fc.asyncProperty(zones, flights, async (homeZone, itinerary) => {
-      const { phone, journal } = await createProjectInZone(homeZone);
-      setClock(phone, Date.parse(TARGET_DATE) - 15 * HOUR);
+    fc.asyncProperty(
+      zones,
+      zoneChangesArbitrary,
+      async (initialZone, zoneChanges) => {
+        const { phone, journal } = await createProjectInZone(initialZone);
+        setClock(phone, Date.parse(TARGET_DATE) - 15 * HOUR);
 
-      for (const { hours, timeZone } of itinerary) {
-        phone.pass(hours * HOUR);
-        await changeTimeZone(journal, timeZone);
+        for (const { hours, timeZone } of zoneChanges) {
+          phone.pass(hours * HOUR);
+          await changeTimeZone(journal, timeZone);
+        }
+        phone.pass(3 * DAY);
+        await journal.close();
+
+        expect(phone.handset.get().shownAlerts).toHaveLength(1);
       }
-      phone.pass(3 * DAY);
-      await journal.close();
-
-      expect(phone.handset.get().shownAlerts).toHaveLength(1);
-    }),
+    ),
     { seed: 36, numRuns: 60 }
   );
 });

@@ -4,6 +4,7 @@ import type { Notifier } from '../services/notifier';
 import { readAwaited } from './awaited';
 import {
   type AlertTarget,
+  type Awaited,
   DAILY_ALERT_ID,
   planReminders,
   type ReminderPlan
@@ -68,19 +69,37 @@ export function createRescheduler(
   const runs = new Mutex();
   let armed: Armed = new Map();
   let next: Promise<ReminderPlan> | null = null;
+
+  const applyCurrentPlan = async (): Promise<{
+    awaited: Awaited;
+    plan: ReminderPlan;
+  }> => {
+    next = null;
+    // The queue can be long, so the clock is read at its end.
+    const { awaited, now } = await journal.read(async db => {
+      const now = clock.now();
+      return { awaited: await readAwaited(db, now), now };
+    });
+    const plan = planReminders(awaited, now);
+    await applyPlan(notifier, plan, texts, armed);
+    return { awaited, plan };
+  };
+
+  const rescheduleAlerts = async (): Promise<ReminderPlan> => {
+    const { awaited, plan } = await runs.runExclusive(applyCurrentPlan);
+    const scheduledAlerts = plan.upcoming.filter(
+      ({ id, fireAt }) => armed.get(id) === fireAt
+    );
+    // This write is outside the mutex, because a running backup blocks it. If
+    // it fails, the next run repeats it.
+    await saveProjectAlerts(journal, awaited.projects, scheduledAlerts).catch(
+      () => {}
+    );
+    return plan;
+  };
+
   return (scope = 'all') => {
     if (scope === 'all') armed = new Map();
-    return (next ??= runs.runExclusive(async () => {
-      next = null;
-      // The queue can be long, so the clock is read at its end.
-      const { awaited, now } = await journal.read(async db => {
-        const now = clock.now();
-        return { awaited: await readAwaited(db, now), now };
-      });
-      const plan = planReminders(awaited, now);
-      await applyPlan(notifier, plan, texts, armed);
-      await saveProjectAlerts(journal, awaited.projects, armed);
-      return plan;
-    }));
+    return (next ??= rescheduleAlerts());
   };
 }

@@ -38,7 +38,7 @@ export interface Awaited {
   settings: Pick<Settings, 'dailyReminder' | 'reminderTime'>;
 }
 
-interface DatedAlert {
+export interface DatedAlert {
   id: string;
   kind: DatedKind;
   fireAt: number;

@@ -4,22 +4,23 @@
 import { eq } from 'drizzle-orm';
 import type { Journal } from '../journal/journal';
 import { projectAlerts, projects } from '../storage/schema';
-import { type AwaitedProject, getAlertId } from './plan';
+import { type AwaitedProject, type DatedAlert, getAlertId } from './plan';
 
 /**
- * Upserts a row for each project whose entry in `fireAtByAlertId` differs from
+ * Upserts a row for each project whose entry in `scheduledAlerts` differs from
  * its stored `scheduledFireAt`. Opens no transaction when none differs.
  */
 export async function saveProjectAlerts(
   journal: Journal,
   awaitedProjects: AwaitedProject[],
-  fireAtByAlertId: Map<string, number>
+  scheduledAlerts: DatedAlert[]
 ): Promise<void> {
   const changedRows: (typeof projectAlerts.$inferInsert)[] = [];
   for (const { id, targetDate, scheduledFireAt } of awaitedProjects) {
-    const fireAt = fireAtByAlertId.get(getAlertId('project', id));
-    if (fireAt !== undefined && fireAt !== scheduledFireAt) {
-      changedRows.push({ projectId: id, targetDate, fireAt });
+    const alertId = getAlertId('project', id);
+    const alert = scheduledAlerts.find(candidate => candidate.id === alertId);
+    if (alert && alert.fireAt !== scheduledFireAt) {
+      changedRows.push({ projectId: id, targetDate, fireAt: alert.fireAt });
     }
   }
   if (changedRows.length === 0) return;
