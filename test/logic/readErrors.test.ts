@@ -55,9 +55,22 @@ describe.each(['open', 'read'])('when %s fails on a stored file', method => {
     expect(damage).toMatchObject(EXPECTED_DAMAGE);
   });
 
-  test('merge reports the error instead of replacing the file', async () => {
-    await expect(phone.restore(earlierBackup, 'merge')).rejects.toThrow(
-      'readFailed'
-    );
+  test('merging a backup replaces the file', async () => {
+    await phone.restore(earlierBackup, 'merge');
+
+    const { damage } = await checkEverything(phone.journal);
+    expect(damage).toEqual([]);
   });
+});
+
+test('a transient I/O error fails the backup instead of excluding the file', async () => {
+  const phone = await openPhone();
+  await sealCapsule(phone.journal, {}, [phone.pick()]);
+  jest
+    .spyOn(phone.services.files, 'open')
+    .mockRejectedValueOnce(new Error('EMFILE'));
+
+  await expect(createBackup(phone.journal, PASSPHRASE)).rejects.toThrow(
+    'readFailed'
+  );
 });

@@ -8,6 +8,7 @@ import {
   readThrough
 } from '../archive/reader';
 import { findPayload } from '../archive/zipReader';
+import { openFile } from '../bytes/fileStreams';
 import type { ByteRange } from '../bytes/ranges';
 import { Failure } from '../failure';
 import { type Job, pace } from '../job';
@@ -26,13 +27,7 @@ async function withPayload<T>(
   work: (payload: ByteRange) => Promise<T>
 ): Promise<T> {
   if ((await files.size(uri)) === null) throw new Failure('fileVanished');
-  const file = await files.open(uri);
-  try {
-    return await work(await findPayload(file));
-  } finally {
-    // Failing to close must not make a committed restore look failed.
-    await file.close().catch(() => {});
-  }
+  return openFile(files, uri, async file => work(await findPayload(file)));
 }
 
 export const withArchive = <T>(

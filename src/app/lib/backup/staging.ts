@@ -3,14 +3,15 @@
 import { and, eq, max, or } from 'drizzle-orm';
 import { type Frame, type FrameOf, type MediaFrame } from '../archive/frames';
 import { requireValid } from '../archive/tally';
-import type { ByteSource } from '../bytes/streams';
+import { type ByteSource, nowhere } from '../bytes/streams';
 import type { Step } from '../job';
 import type { Journal } from '../journal/journal';
 import type { Db } from '../storage/database';
 import { attachments, projectPhotos } from '../storage/schema';
 import {
-  isFileSound,
   type SealedFile,
+  tryReadSealedFile,
+  verifySealedFile,
   writeSealedFile
 } from '../storage/sealedFiles';
 
@@ -73,7 +74,7 @@ export function startStaging(
   { merging, draftId }: { merging: boolean; draftId: string | undefined },
   step: Step
 ): Staging {
-  const soundness = new Map<string, boolean>();
+  const validityByFile = new Map<string, boolean>();
   const positions = new Map<string, number>();
   /** Projects that keep a photo to which the file's adjustment was not fitted. */
   const otherPairs = new Set<string>();
@@ -95,16 +96,22 @@ export function startStaging(
   ): Promise<PhotoRow | undefined> =>
     onPhone(frame.projectId, db => findPhoto(db, frame));
 
-  const isSound = async (
-    { frame }: MediaFrame,
+  const hasValidCopy = async (
+    { frame, id }: MediaFrame,
     own: Omit<SealedFile, 'table'> | undefined
   ): Promise<boolean> => {
     if (!own) return false;
-    if (!soundness.has(own.file)) {
+    if (!validityByFile.has(own.file)) {
       const file: SealedFile = { ...own, table: `${frame}s` };
-      soundness.set(own.file, await isFileSound(journal, file, () => step(0)));
+      // An unreadable file is replaced only by a copy of itself. A project
+      // photo with another id has other content, which a restart may recover.
+      const isValid =
+        own.id === id
+          ? await tryReadSealedFile(journal, file, nowhere, () => step(0))
+          : await verifySealedFile(journal, file, () => step(0));
+      validityByFile.set(own.file, isValid);
     }
-    return soundness.get(own.file) === true;
+    return validityByFile.get(own.file) === true;
   };
 
   const write = async (
@@ -137,7 +144,7 @@ export function startStaging(
     media: ByteSource
   ): Promise<void> => {
     const own = await ownAttachment(frame);
-    if (await isSound(frame, own)) return;
+    if (await hasValidCopy(frame, own)) return;
     staging.attachments.push({
       ...frame,
       position: own?.position ?? (await nextPosition(frame.capsuleId)),
@@ -150,7 +157,7 @@ export function startStaging(
     media: ByteSource
   ): Promise<void> => {
     const own = await ownPhoto(frame);
-    if (await isSound(frame, own)) {
+    if (await hasValidCopy(frame, own)) {
       if (own?.id !== frame.id) otherPairs.add(frame.projectId);
       return;
     }
@@ -168,7 +175,7 @@ export function startStaging(
     written: [],
     superseded: [],
     isHeld: async frame =>
-      isSound(
+      hasValidCopy(
         frame,
         await (frame.frame === 'attachment'
           ? ownAttachment(frame)

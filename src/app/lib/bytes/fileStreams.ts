@@ -31,7 +31,8 @@ export async function openFile<T>(
         reader.read(offset, length).catch(throwReadFailed)
     });
   } finally {
-    await reader.close();
+    // A close error must not turn a committed restore into a failure.
+    await reader.close().catch(() => {});
   }
 }
 

@@ -83,9 +83,31 @@ export async function readSealedFile(
   if (moved !== sealed.bytes) throw new Failure('damaged');
 }
 
+/** Returns whether the whole file decrypts. I/O errors throw `readFailed`. */
+export const verifySealedFile = async (
+  journal: Journal,
+  sealed: SealedFile,
+  step: Step
+): Promise<boolean> =>
+  (await unlessDamaged(readSealedFile(journal, sealed, nowhere, step))) !==
+  null;
+
+async function canReadAgain(
+  journal: Journal,
+  sealed: SealedFile,
+  step: Step
+): Promise<boolean> {
+  try {
+    return await verifySealedFile(journal, sealed, () => step(0));
+  } catch (error) {
+    if (failureCode(error) === 'readFailed') return false;
+    throw error;
+  }
+}
+
 /**
- * Like `readSealedFile`, but returns false when the file is damaged or the disk
- * fails to read it. Errors from `sink` and `step` still throw.
+ * Like `readSealedFile`, but returns false when the file fails verification or
+ * two consecutive reads of it fail. A transient I/O error throws `readFailed`.
  */
 export async function tryReadSealedFile(
   journal: Journal,
@@ -98,22 +120,13 @@ export async function tryReadSealedFile(
     return true;
   } catch (error) {
     const code = failureCode(error);
-    if (code === 'damaged' || code === 'readFailed') return false;
+    if (code === 'damaged') return false;
+    if (code === 'readFailed' && !(await canReadAgain(journal, sealed, step))) {
+      return false;
+    }
     throw error;
   }
 }
-
-/**
- * Returns whether the file decrypts. `readFailed` still throws, because a merge
- * replaces unsound files and an I/O error can be transient.
- */
-export const isFileSound = async (
-  journal: Journal,
-  sealed: SealedFile,
-  step: Step
-): Promise<boolean> =>
-  (await unlessDamaged(readSealedFile(journal, sealed, nowhere, step))) !==
-  null;
 
 /**
  * Removes those of `names` that no row names. It is the only way that a sealed
