@@ -36,7 +36,7 @@ export default {
     done: 'It now unlocks on {{date}}'
   },
   calendar: 'Add to calendar',
-  calendarHint: 'Only the date, none of your words',
+  calendarHint: 'Shares a calendar file with only the date',
   event: {
     title: 'Amberpost: a capsule is ready to open',
     description:

@@ -38,7 +38,7 @@ export default {
     done: 'Ahora se abre el {{date}}'
   },
   calendar: 'Añadir al calendario',
-  calendarHint: 'Solo la fecha, nada de lo que escribiste',
+  calendarHint: 'Comparte un archivo de calendario solo con la fecha',
   event: {
     title: 'Amberpost: ya puedes abrir una cápsula',
     description:
