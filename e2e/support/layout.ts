@@ -115,15 +115,15 @@ export function findTextFaults() {
 
 /** Returns a fault for each single-line input whose placeholder overflows it. */
 export function findClippedPlaceholders() {
-  const canvas = document.createElement('canvas').getContext('2d')!;
+  const context = document.createElement('canvas').getContext('2d')!;
   const faults: string[] = [];
   for (const input of document.querySelectorAll('input')) {
     if (!input.placeholder || !input.checkVisibility()) continue;
     const { font, paddingLeft, paddingRight } = getComputedStyle(input);
-    canvas.font = font;
+    context.font = font;
     const contentWidth =
       input.clientWidth - parseFloat(paddingLeft) - parseFloat(paddingRight);
-    if (canvas.measureText(input.placeholder).width > contentWidth) {
+    if (context.measureText(input.placeholder).width > contentWidth) {
       faults.push(`The placeholder "${input.placeholder}" is clipped`);
     }
   }

@@ -32,7 +32,7 @@ async function simulateJob() {
   return { elapsedMs, longestSliceMs };
 }
 
-test('yielding adds less than 25% to the duration of a job', async () => {
+test('yielding adds less than 25% to a job of 1 ms steps', async () => {
   const { elapsedMs } = await simulateJob();
 
   expect(elapsedMs).toBeLessThan(1.25 * WORK_MS);

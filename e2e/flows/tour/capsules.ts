@@ -1,4 +1,4 @@
-import { DAY, png, video } from '../../support';
+import { DAY, expect, png, video } from '../../support';
 import type { Guide } from './guide';
 
 export const LONG_TITLES = {
@@ -140,15 +140,14 @@ export async function visitSealingScene(guide: Guide) {
   await guide.type('create.form.title', 'Title');
   await guide.type('create.form.letter', 'Letter');
   await guide.page.evaluate(() => {
-    // Drops the timer that closes the scene when motion is reduced.
+    // Drops the timer that closes the scene: STILL_END in SealingScene.tsx.
     const SCENE_DURATION_MS = 600;
     const { setTimeout } = window;
     window.setTimeout = (callback, delayMs) =>
       delayMs === SCENE_DURATION_MS ? 0 : setTimeout(callback, delayMs);
   });
   await guide.tap('create.form.seal');
-  await guide.stop(
-    'sealing scene',
-    guide.find('dialog', guide.t('create.sealed.title'))
-  );
+  const scene = guide.find('dialog', guide.t('create.sealed.title'));
+  await guide.stop('sealing scene', scene);
+  await expect(scene).toBeVisible();
 }

@@ -35,10 +35,13 @@ export function useAfterSeal(): (capsule: CapsuleFields) => Promise<void> {
       ),
       { dismissable: false }
     );
-    // The toast comes last, or it would cover the title of the alerts sheet.
-    await offerAlerts(journal);
-    toast(
-      t('create.sealed.toast', { date: format.dateTime(capsule.unlockAt) })
-    );
+    try {
+      await offerAlerts(journal);
+    } finally {
+      // The toast comes last, or it would cover the title of the alerts sheet.
+      toast(
+        t('create.sealed.toast', { date: format.dateTime(capsule.unlockAt) })
+      );
+    }
   };
 }
