@@ -11,7 +11,7 @@ export function createClock(
   return {
     now: () => wallTime() + handset.get().clockOffset,
     uptime: getUptime,
-    getTimeSinceBoot: getUptime,
+    getTimeSinceBootMs: getUptime,
     timeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone
   };
 }

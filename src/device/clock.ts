@@ -5,7 +5,7 @@ import { appLockModule } from './appLockModule';
 export const clock: Clock = {
   now: () => Date.now(),
   uptime: () => performance.now(),
-  getTimeSinceBoot: () => appLockModule.getTimeSinceBootMs(),
+  getTimeSinceBootMs: () => appLockModule.getTimeSinceBootMs(),
   // `Date` and `Intl` keep the zone that the app started in.
   timeZone: () => getCalendars()[0].timeZone ?? 'UTC'
 };

@@ -56,9 +56,11 @@ export const clock = {
   },
 
   async 'counts the time since boot in milliseconds'({ clock, owner, expect }) {
-    const startTime = clock.getTimeSinceBoot();
+    const startTime = clock.getTimeSinceBootMs();
     await owner.wait(60_000);
-    expect(clock.getTimeSinceBoot() - startTime).toBeGreaterThanOrEqual(59_999);
+    expect(clock.getTimeSinceBootMs() - startTime).toBeGreaterThanOrEqual(
+      59_999
+    );
   }
 };
 

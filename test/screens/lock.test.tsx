@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler, Keyboard } from 'react-native';
 import { updateSettings } from '~/app/lib/settings/settings';
 import { openPhone } from '../support/archives';
-import { MINUTE, sealCapsule } from '../support/phone';
+import { DAY, MINUTE, sealCapsule } from '../support/phone';
 import { heading, press, renderApp } from '../support/renderApp';
 
 const LOCKED = 'Amberpost is locked';
@@ -15,7 +15,7 @@ afterEach(() => jest.restoreAllMocks());
 async function lockedPhone(views = {}) {
   const phone = await openPhone();
   const { handset, journal, services } = phone;
-  await sealCapsule(journal);
+  await sealCapsule(journal, {}, [phone.pick('video')]);
   await updateSettings(journal, { biometricLock: true, dailyReminder: true });
   await services.notifier.requestPermission();
   const backup = await phone.backUp();
@@ -125,6 +125,36 @@ test('a toast raised beneath it waits for the owner', async () => {
   await phone.unlock();
   await screen.findByText('Something went wrong. Try again.');
   expect(speak).toHaveBeenCalledTimes(1);
+});
+
+test('a file prepared beneath it is shared only after unlocking', async () => {
+  const phone = await lockedPhone();
+  const { files, sharing } = phone.services;
+  sharing.shareFile = jest.fn(async () => ({ stillNeeded: false }));
+  phone.pass(8 * DAY);
+  await phone.lock();
+  await phone.unlock();
+  await press(/^To me, later, Personal, Ready/);
+  await screen.findByRole('button', { name: 'Share: Video' });
+
+  // Closing the source file is the last step of preparing the plain copy.
+  let finishPreparing;
+  const { open } = files;
+  files.open = async uri => ({
+    ...(await open(uri)),
+    close: () => new Promise(resolve => (finishPreparing = resolve))
+  });
+  await press('Share: Video');
+  await waitFor(() => expect(finishPreparing).toBeDefined());
+  await phone.lock();
+  await act(async () => finishPreparing());
+  await waitFor(() =>
+    expect(screen.queryByText('Preparing to share', BENEATH)).toBeNull()
+  );
+  expect(sharing.shareFile).not.toHaveBeenCalled();
+
+  await phone.unlock();
+  await waitFor(() => expect(sharing.shareFile).toHaveBeenCalledTimes(1));
 });
 
 test('carrying on after a crash starts locked, on the same connection', async () => {

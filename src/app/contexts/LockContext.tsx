@@ -14,7 +14,7 @@ import { createLock, type Lock } from '../lib/lock/lock';
 import { isCovered, type LockState } from '../lib/lock/rules';
 import type { Presence } from '../lib/services/system';
 
-export interface LockStatus extends Pick<Lock, 'ask'> {
+export interface LockStatus extends Pick<Lock, 'ask' | 'waitUntilUncovered'> {
   /**
    * Whether the lock hides the app. With the lock on, that includes any time
    * away, since a tap on an alert can arrive before the app knows it is back.
@@ -62,7 +62,11 @@ export function LockProvider({
   }, [state.locked, system]);
 
   const status = useMemo(
-    () => ({ locked: covered, ask: lock.ask }),
+    () => ({
+      locked: covered,
+      ask: lock.ask,
+      waitUntilUncovered: lock.waitUntilUncovered
+    }),
     [lock, covered]
   );
   return (

@@ -4,6 +4,7 @@ import { IconButton } from '~/common/ui';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useJob } from '../../hooks/useJob';
 import { useJournal } from '../../hooks/useJournal';
+import { useLock } from '../../hooks/useLock';
 import { makePlainCopy } from '../../lib/media/plainCopy';
 import { shareAndRemove } from '../../lib/storage/scratch';
 import type { SealedFile } from '../../lib/storage/sealedFiles';
@@ -19,11 +20,14 @@ export default function ShareOriginal({
   const journal = useJournal();
   const attempt = useAttempt();
   const runJob = useJob();
+  const { waitUntilUncovered } = useLock();
   const handlePress = (): Promise<void> =>
     attempt(async () => {
       const copy = await runJob(t('media.preparing'), job =>
         makePlainCopy(journal, sealed, job)
       );
+      // The app can lock during the job, and a share sheet renders above it.
+      await waitUntilUncovered();
       await shareAndRemove(journal.services, copy, sealed.mime);
     });
   return (

@@ -3,6 +3,7 @@ import type { Unsubscribe } from '../services/clock';
 import {
   type Answer,
   atLaunch,
+  isCovered,
   type LockEvent,
   type LockState,
   nextState
@@ -18,6 +19,8 @@ export interface Lock {
    * no passcode, nothing can be asked and the answer is `withoutPasscode`.
    */
   ask(reason: string, withoutPasscode?: Answer): Promise<Answer>;
+  /** Resolves once `isCovered` is false, immediately if it already is. */
+  waitUntilUncovered(): Promise<void>;
 }
 
 export function createLock(
@@ -29,7 +32,7 @@ export function createLock(
   const listeners = new Set<() => void>();
 
   const tell = (event: LockEvent): void => {
-    const now = { wall: clock.now(), sinceBoot: clock.getTimeSinceBoot() };
+    const now = { wall: clock.now(), sinceBoot: clock.getTimeSinceBootMs() };
     state = nextState(state, event, now);
     listeners.forEach(listener => listener());
   };
@@ -49,6 +52,17 @@ export function createLock(
     return answer;
   };
 
+  const waitUntilUncovered = (): Promise<void> =>
+    new Promise(resolve => {
+      const checkState = (): void => {
+        if (isCovered(state)) return;
+        listeners.delete(checkState);
+        resolve();
+      };
+      listeners.add(checkState);
+      checkState();
+    });
+
   return {
     state: () => state,
     subscribe(listener) {
@@ -56,6 +70,7 @@ export function createLock(
       return () => void listeners.delete(listener);
     },
     tell,
+    waitUntilUncovered,
     ask: (...question) => (asking ??= ask(...question))
   };
 }

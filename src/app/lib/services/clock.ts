@@ -6,7 +6,7 @@ export interface Clock {
   /** Milliseconds that only go forward. They stop while the phone sleeps. */
   uptime(): number;
   /** Monotonic milliseconds that include sleep. A native call, unlike `uptime`. */
-  getTimeSinceBoot(): number;
+  getTimeSinceBootMs(): number;
   /** The phone's IANA time zone, which can differ from the one `Date` uses. */
   timeZone(): string;
 }
