@@ -25,6 +25,9 @@ const LOOKS = {
   danger: { icon: 'alert-circle', hue: 'red' }
 } as const;
 
+/** A touch hides a success toast at once, and any other after this long. */
+const MIN_DISPLAY_MS = 1500;
+
 type Tone = keyof typeof LOOKS;
 
 export type ShowToast = (message: string, tone?: Tone) => void;
@@ -53,16 +56,21 @@ export function ToastProvider({
   // A toast raised beneath a cover waits, so it is neither spoken nor missed.
   const covered = useContext(CurtainContext);
   const shown = useRef(latest);
+  const shownAt = useRef(0);
   useEffect(() => {
     if (covered || !latest || latest === shown.current) return;
     shown.current = latest;
+    shownAt.current = performance.now();
     toasts.current?.show(latest.message, { type: latest.tone });
     AccessibilityInfo.announceForAccessibility(latest.message);
   }, [covered, latest]);
 
-  // A toast lies over the header, so good news leaves when the owner moves on.
+  // A toast covers the header, so the next touch hides it.
   const handleTouch = (): boolean => {
-    if (latest?.tone === 'success') toasts.current?.hideAll();
+    const displayMs = performance.now() - shownAt.current;
+    if (latest?.tone === 'success' || displayMs >= MIN_DISPLAY_MS) {
+      toasts.current?.hideAll();
+    }
     return false;
   };
 
@@ -91,6 +99,7 @@ export function ToastProvider({
                 role="alert"
                 className="flex-row items-center gap-3 rounded-xl px-4 py-3"
                 style={{
+                  pointerEvents: 'none',
                   backgroundColor: HUES[hue].deep,
                   width: Math.min(width - 24, 600)
                 }}
