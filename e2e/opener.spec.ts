@@ -163,6 +163,31 @@ test('the opener gives each bad file its own message', async ({ page }) => {
   await expectAccessible(page);
 });
 
+test('the opener right-aligns a Hebrew line in an English letter', async ({
+  page
+}) => {
+  const body = 'Dear me,\nמה שלומך?';
+  const openedAt = '2030-01-01T00:00:00.000Z';
+  await unlock(
+    page,
+    fileOf([
+      frame.capsule({ title: 'Mixed', body, openedAt, openedEarly: true })
+    ])
+  );
+  await press(page, 'Mixed');
+
+  const rightMargin = await page.getByText('Dear me,').evaluate(paragraph => {
+    const range = new Range();
+    range.selectNodeContents(paragraph);
+    return (
+      paragraph.getBoundingClientRect().right -
+      range.getBoundingClientRect().right
+    );
+  });
+
+  expect(rightMargin).toBeLessThan(1);
+});
+
 test('the opener keeps titles as text, and its policy forbids connections', async ({
   page
 }) => {

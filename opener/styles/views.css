@@ -118,6 +118,8 @@ button.row:hover {
 
   p {
     margin-bottom: 24px;
+    /* Resolves the text direction separately for each paragraph. */
+    unicode-bidi: plaintext;
     font:
       1.1875rem/1.65 ui-serif,
       Georgia,
