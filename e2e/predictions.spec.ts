@@ -17,7 +17,7 @@ test('acceptance 9: a prediction is judged after its lock, and accuracy shows 10
   await page.getByRole('radio', { name: 'Career' }).click();
   await button('My job title will be…').click();
   await button('Lock prediction').click();
-  await expect(page.getByRole('alert')).toHaveText('Write your prediction.');
+  await expect(page.getByRole('alert')).toHaveText('Finish the sentence.');
   await phone.expectAccessible();
   await page.keyboard.type('lighthouse keeper');
   await page.getByRole('radio', { name: '90%' }).click();

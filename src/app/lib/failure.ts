@@ -22,6 +22,7 @@ export type FailureCode =
   | 'daysOutOfOrder'
   | 'photoMissing'
   | 'statementEmpty'
+  | 'statementIncomplete'
   | 'statementTooLong'
   | 'passphraseTooShort'
   | 'passphrasesDiffer'

@@ -72,7 +72,7 @@ export default function NewPredictionScreen({
     if (!ownWords) {
       form.setError(
         'statement',
-        { message: 'statementEmpty' },
+        { message: 'statementIncomplete' },
         { shouldFocus: true }
       );
       return;

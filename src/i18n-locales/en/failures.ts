@@ -21,6 +21,7 @@ export default {
   daysOutOfOrder: 'The before photo cannot be newer than the after photo.',
   photoMissing: 'Take a photo, or choose one from your library.',
   statementEmpty: 'Write your prediction.',
+  statementIncomplete: 'Finish the sentence.',
   statementTooLong: 'A prediction can have up to 500 characters.',
   passphraseTooShort: 'Use at least 8 characters.',
   passphrasesDiffer: 'The two passphrases do not match.',

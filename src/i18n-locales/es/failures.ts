@@ -25,6 +25,7 @@ export default {
   daysOutOfOrder: 'La foto del antes no puede ser posterior a la del después.',
   photoMissing: 'Haz una foto o elige una de tu galería.',
   statementEmpty: 'Escribe tu predicción.',
+  statementIncomplete: 'Termina la frase.',
   statementTooLong: 'La predicción puede tener hasta 500 caracteres.',
   passphraseTooShort: 'Usa al menos 8 caracteres.',
   passphrasesDiffer: 'Las dos frases no coinciden.',
