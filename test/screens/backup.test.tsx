@@ -1,7 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createPhone } from '../support/phone';
+import { openPhone } from '../support/archives';
+import { createPhone, sealCapsule } from '../support/phone';
 import { fileOf, oneOfEach, PASSPHRASE } from '../support/referenceFormat';
 import { heading, press, renderApp } from '../support/renderApp';
+import { stockCapsules, times } from '../support/stock';
 
 test('a backup picked on the free plan is refused before Replace all is offered', async () => {
   const phone = createPhone();
@@ -14,6 +16,26 @@ test('a backup picked on the free plan is refused before Replace all is offered'
   fireEvent.changeText(await screen.findByLabelText('Passphrase'), PASSPHRASE);
   await press('Unlock');
   expect(await screen.findByText('This needs Premium.')).toBeOnTheScreen();
+});
+
+test('importing at the free limit opens the Paywall', async () => {
+  const sourcePhone = await openPhone();
+  const zip = await sourcePhone.export(await sealCapsule(sourcePhone.journal));
+  const phone = createPhone();
+  await stockCapsules(
+    await phone.open(),
+    times(20, () => ({}))
+  );
+  phone.services.sharing.pickFile = async () => phone.pick('video', zip).uri;
+  renderApp(phone);
+
+  await press('More', 'tab');
+  await press('Import a capsule');
+  fireEvent.changeText(await screen.findByLabelText('Passphrase'), PASSPHRASE);
+  await press('Unlock');
+  await press('Import');
+
+  expect(await heading('Your free plan is full')).toBeOnTheScreen();
 });
 
 test('a picked file that is slow to copy shows the ring, with the screen awake', async () => {

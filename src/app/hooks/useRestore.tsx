@@ -1,12 +1,16 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNotice, useSheets, useToast } from '~/common/ui';
 import RestoreSheet from '../components/backup/RestoreSheet';
 import type { UnlockedFile } from '../lib/backup/archiveFile';
 import { restoreFile, type RestoreMode } from '../lib/backup/restore';
+import { failureCode } from '../lib/failure';
 import { countRecords } from '../lib/journal/contents';
 import type { Journal } from '../lib/journal/journal';
 import type { Recover } from '../lib/journal/launch';
 import { requirePremium } from '../lib/premium/limits';
+import { PAYWALL } from '../screens';
 import { useAttempt } from './useAttempt';
 import { useJob } from './useJob';
 import { useOfferAlerts } from './useOfferAlerts';
@@ -29,10 +33,17 @@ export function useRestore(): (target: Target) => Promise<boolean> {
   const runJob = useJob();
   const toast = useToast();
   const withPickedArchive = usePickedArchive();
+  // Undefined on the recovery screen, where the free plan has no limit.
+  const navigation = useContext(NavigationContext);
+
+  const openPaywallAtLimit = (error: unknown): void => {
+    if (failureCode(error) !== 'limitReached' || !navigation) throw error;
+    navigation.navigate(PAYWALL);
+  };
 
   return async target => {
     let restored = false;
-    const bringIn = async (file: UnlockedFile): Promise<void> => {
+    const restoreArchive = async (file: UnlockedFile): Promise<void> => {
       const flow = file.summary.kind === 'export' ? 'import' : 'restore';
       const onPhone =
         'journal' in target ? await target.journal.read(countRecords) : null;
@@ -65,7 +76,10 @@ export function useRestore(): (target: Target) => Promise<boolean> {
       restored = true;
       toast(t(`backup.${flow}.done`));
     };
-    await attempt(() => withPickedArchive(bringIn), t('backup.restore.failed'));
+    await attempt(
+      () => withPickedArchive(restoreArchive).catch(openPaywallAtLimit),
+      t('backup.restore.failed')
+    );
     if (!restored) return false;
     // A new phone has not been asked yet, and would remind of nothing.
     await attempt(() =>

@@ -13,9 +13,9 @@ export default {
   full: {
     title: 'Your free plan is full',
     text_one:
-      'It holds {{max}} capsules. To seal another, get Premium or delete one.',
+      'It holds {{max}} capsules. To add another, get Premium or delete one.',
     text_other:
-      'It holds {{max}} capsules. All of yours stay readable, but sealing another takes Premium or deleting {{count, number}}.',
+      'It holds {{max}} capsules. All of yours stay readable, but adding another takes Premium or deleting {{count, number}}.',
     kept: 'Your letter is kept, whatever you choose.'
   },
   unlimited: 'Unlimited capsules',

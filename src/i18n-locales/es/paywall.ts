@@ -15,9 +15,9 @@ export default {
   full: {
     title: 'Tu plan gratuito está lleno',
     text_one:
-      'Caben {{max}} cápsulas. Para sellar otra, consigue Premium o elimina una.',
+      'Caben {{max}} cápsulas. Para añadir otra, consigue Premium o elimina una.',
     text_other:
-      'Caben {{max}} cápsulas. Puedes seguir leyendo todas las tuyas, pero para sellar otra necesitas Premium o eliminar {{count, number}}.',
+      'Caben {{max}} cápsulas. Puedes seguir leyendo todas las tuyas, pero para añadir otra necesitas Premium o eliminar {{count, number}}.',
     kept: 'Tu carta queda guardada, elijas lo que elijas.'
   },
   unlimited: 'Cápsulas ilimitadas',
