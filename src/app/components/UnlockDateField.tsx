@@ -1,3 +1,4 @@
+import type { Duration } from 'date-fns';
 import { startOfMinute } from 'date-fns/startOfMinute';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,7 +26,8 @@ export default function UnlockDateField({
   presetsFrom
 }: {
   value: number;
-  onChange: (value: number) => void;
+  /** `presetDelay` is null when `value` comes from a picker. */
+  onChange: (value: number, presetDelay: Duration | null) => void;
   error?: string | undefined;
   /** What the presets count from, when that is not the present. */
   presetsFrom?: number;
@@ -34,8 +36,7 @@ export default function UnlockDateField({
   const format = useFormat();
   const { DateTimePicker } = useNativeViews();
   const now = useNow(toMinute);
-  const handlePick = (picked: number | Date): void =>
-    onChange(toMinute(picked));
+  const handlePick = (picked: Date): void => onChange(toMinute(picked), null);
   return (
     <Field
       label={t('create.unlock.label')}
@@ -57,7 +58,9 @@ export default function UnlockDateField({
               key={preset}
               label={presetsFrom === undefined ? wait : `+${wait}`}
               selected={dayOf(instant) === dayOf(value)}
-              onPress={() => handlePick(instant)}
+              onPress={() =>
+                onChange(toMinute(instant), UNLOCK_PRESETS[preset])
+              }
             />
           );
         })}

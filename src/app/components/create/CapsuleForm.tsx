@@ -14,7 +14,10 @@ import { useSections } from '../../hooks/useSections';
 import { type CapsuleFields, capsuleRules } from '../../lib/capsules/rules';
 import { isTemplateId } from '../../lib/capsules/templates';
 import { type Draft, sealDraft } from '../../lib/drafts/draft';
-import { defaultFields } from '../../lib/drafts/suggestions';
+import {
+  getDefaultFields,
+  restartUnlockDelay
+} from '../../lib/drafts/suggestions';
 import { failureCode } from '../../lib/failure';
 import { PAYWALL } from '../../screens';
 import AttachmentsField from './AttachmentsField';
@@ -51,7 +54,9 @@ export default function CapsuleForm({
 
   const attached = draft.attachments.length + attaching.waiting.length;
   const form = useForm<CapsuleFields>({
-    defaultValues: draft.fields ?? defaultFields(clock.now()),
+    defaultValues: draft.fields
+      ? restartUnlockDelay(draft.fields, clock.now())
+      : getDefaultFields(clock.now()),
     shouldFocusError: false,
     resolver: (...input) =>
       zodResolver(capsuleRules(clock.now(), attached))(...input)

@@ -83,11 +83,15 @@ export function CategoryField({ control }: Props): ReactElement {
 
 export function UnlockField({ control }: Props): ReactElement {
   const { field, fieldState } = useController({ control, name: 'unlockAt' });
+  const { field: delayField } = useController({ control, name: 'unlockDelay' });
   return (
     <UnlockDateField
       value={field.value}
       error={useFieldError()(fieldState.error)}
-      onChange={field.onChange}
+      onChange={(unlockAt, presetDelay) => {
+        delayField.onChange(presetDelay);
+        field.onChange(unlockAt);
+      }}
     />
   );
 }

@@ -46,6 +46,8 @@ export interface CapsuleFields {
   title: string;
   category: Category;
   unlockAt: number;
+  /** The preset that produced `unlockAt`. Null or absent for a picked date. */
+  unlockDelay?: Duration | null;
   body: string;
 }
 
