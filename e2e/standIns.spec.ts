@@ -229,3 +229,22 @@ test('each row keeps its own BLOB, in the order asked', async ({
     [3, 2, 1].map(n => [n, n, Uint8Array.of(n, 0), 'b', null])
   );
 });
+
+test('a click passes through a toast to the Back button', async ({
+  page,
+  phone
+}) => {
+  await phone.start();
+  await page.getByRole('tab', { name: 'More' }).click();
+  await page.getByRole('button', { name: 'Settings' }).click();
+  await page.getByRole('switch', { name: 'Biometric lock' }).click();
+  await phone.answerPrompt('Fail');
+  await page.getByRole('alert').waitFor();
+
+  // Without `force`, Playwright would wait for an intercepting toast to expire.
+  await page
+    .getByRole('button', { name: 'Back', exact: true })
+    .click({ force: true });
+
+  await expect(page.getByRole('heading', { name: 'More' })).toBeVisible();
+});

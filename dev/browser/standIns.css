@@ -179,3 +179,8 @@ textarea {
 body > div > span + img {
   display: inline;
 }
+
+/* On a phone, `pointerEvents: 'none'` also disables every descendant. */
+#root [style*='pointer-events: none'] * {
+  pointer-events: none;
+}

@@ -99,7 +99,6 @@ export function ToastProvider({
                 role="alert"
                 className="flex-row items-center gap-3 rounded-xl px-4 py-3"
                 style={{
-                  pointerEvents: 'none',
                   backgroundColor: HUES[hue].deep,
                   width: Math.min(width - 24, 600)
                 }}
