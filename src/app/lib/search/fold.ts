@@ -45,14 +45,24 @@ const PLAIN_FORMS = new Map(
 
 const VARIANTS = new RegExp(`[${[...PLAIN_FORMS.keys()].join('')}]`, 'g');
 
+/**
+ * From a non-ASCII character up to the next ASCII letter. Hermes matches large
+ * character classes slowly, so `IGNORED` and `VARIANTS` scan only these runs.
+ */
+const NON_ASCII_RUN = /[\u0080-\uFFFF][^a-z]*/g;
+
+const simplifyCharacters = (text: string): string =>
+  text
+    .replace(IGNORED, '')
+    .replace(VARIANTS, form => PLAIN_FORMS.get(form) ?? form);
+
 /** Text without what a search ignores: case, accents, width and quote style. */
 export function fold(text: string): string {
   if (!NOT_ASCII.test(text)) return text.toLowerCase();
   return text
     .replace(DECOMPOSABLE, run => run.normalize('NFKD'))
     .toLowerCase()
-    .replace(IGNORED, '')
-    .replace(VARIANTS, form => PLAIN_FORMS.get(form) ?? form)
+    .replace(NON_ASCII_RUN, simplifyCharacters)
     .normalize('NFC');
 }
 
