@@ -13,27 +13,21 @@ test('the ciphers agree with OpenSSL', async ({ page, phone }) => {
       nonce: bytes('twelve bytes'),
       associatedData: bytes('place')
     };
-    const { ciphertext, tag } = await ciphers.encrypt(params, bytes('Dear me'));
-    const opened = await ciphers.decrypt(params, { ciphertext, tag });
-    return {
-      bytes: [...ciphertext, ...tag],
-      opened: ciphers.decodeText(opened!),
-      forged: await ciphers.decrypt(params, { ciphertext: bytes('x'), tag })
-    };
+    const message: number[] = [];
+    await ciphers.encrypt(params, [bytes('Dear '), bytes('me')], {
+      write: async output => void message.push(...output)
+    });
+    return message;
   });
 
   const key = pbkdf2Sync('secret', 'salt', 1000, 32, 'sha256');
   const cipher = createCipheriv('aes-256-gcm', key, 'twelve bytes');
   cipher.setAAD(Buffer.from('place'));
-  expect(sealed).toEqual({
-    bytes: [
-      ...cipher.update('Dear me'),
-      ...cipher.final(),
-      ...cipher.getAuthTag()
-    ],
-    opened: 'Dear me',
-    forged: null
-  });
+  expect(sealed).toEqual([
+    ...cipher.update('Dear me'),
+    ...cipher.final(),
+    ...cipher.getAuthTag()
+  ]);
 });
 
 test('rows, files and the clock survive a relaunch', async ({

@@ -1,7 +1,8 @@
+import { readPart } from '~/app/lib/bytes/ranges';
+import { concat } from '~/app/lib/bytes/streams';
 import type { Ciphers, GcmParams } from '~/app/lib/services/ciphers';
 
 const KEY_BYTES = 32;
-const TAG_BYTES = 16;
 
 const decoder = new TextDecoder();
 
@@ -45,22 +46,18 @@ export const ciphers: Ciphers = {
   randomId: () => crypto.randomUUID(),
   decodeText: bytes => decoder.decode(bytes),
 
-  async encrypt(params, plaintext) {
-    const sealed = await runGcm('encrypt', params, plaintext);
-    return {
-      ciphertext: sealed.subarray(0, -TAG_BYTES),
-      tag: sealed.subarray(-TAG_BYTES)
-    };
+  async encrypt(params, slices, output) {
+    await output.write(await runGcm('encrypt', params, concat([...slices])));
   },
 
-  async decrypt(params, { ciphertext, tag }) {
-    if (tag.length !== TAG_BYTES || params.key.length !== KEY_BYTES) {
+  async decrypt(params, message) {
+    if (params.key.length !== KEY_BYTES) return null;
+    const input = await readPart(message, 0, message.size);
+    try {
+      return [await runGcm('decrypt', params, input)];
+    } catch {
       return null;
     }
-    const sealed = new Uint8Array(ciphertext.length + TAG_BYTES);
-    sealed.set(ciphertext);
-    sealed.set(tag, ciphertext.length);
-    return runGcm('decrypt', params, sealed).catch(() => null);
   },
 
   async deriveKey(secret, salt, iterations) {

@@ -1,3 +1,5 @@
+import { readPart } from '~/app/lib/bytes/ranges';
+import { SLICE_BYTES } from '~/app/lib/bytes/slices';
 import type { Ciphers } from '~/app/lib/services/ciphers';
 
 interface Transform {
@@ -41,27 +43,40 @@ export const createCiphers = (
   randomBytes: length => crypto.randomBytes(length),
   randomId: () => crypto.randomUUID(),
 
-  async encrypt({ key, nonce, associatedData }, plaintext) {
+  async encrypt({ key, nonce, associatedData }, slices, output) {
     const cipher = crypto.createCipheriv('aes-256-gcm', key, nonce);
     cipher.setAAD(associatedData);
-    const ciphertext = cipher.update(plaintext);
+    for (const slice of slices) await output.write(cipher.update(slice));
     cipher.final();
-    return { ciphertext, tag: cipher.getAuthTag() };
+    await output.write(cipher.getAuthTag());
   },
 
-  async decrypt({ key, nonce, associatedData }, { ciphertext, tag }) {
-    // The library would accept a shorter tag, which is easier to forge.
-    if (tag.length !== TAG_BYTES || key.length !== KEY_BYTES) return null;
+  async decrypt({ key, nonce, associatedData }, message) {
+    const tagOffset = message.size - TAG_BYTES;
+    if (tagOffset < 0 || key.length !== KEY_BYTES) return null;
     const decipher = crypto.createDecipheriv('aes-256-gcm', key, nonce);
     decipher.setAAD(associatedData);
+
+    const slices: Uint8Array[] = [];
+    for (let offset = 0; offset < tagOffset;) {
+      const length = Math.min(SLICE_BYTES, tagOffset - offset);
+      const ciphertext = await message.read(offset, length);
+      if (ciphertext.length === 0) return null;
+      slices.push(decipher.update(ciphertext));
+      offset += ciphertext.length;
+    }
+
+    // A separate read: the library copies input that is a view of a larger buffer.
+    const tag = await readPart(message, tagOffset, TAG_BYTES);
+    // The library would accept a shorter tag, which is easier to forge.
+    if (tag.length !== TAG_BYTES) return null;
     decipher.setAuthTag(tag);
-    const plaintext = decipher.update(ciphertext);
     try {
       decipher.final();
     } catch {
       return null;
     }
-    return plaintext;
+    return slices;
   },
 
   deriveKey: (secret, salt, iterations) =>

@@ -11,6 +11,22 @@ const PARAMS = {
   associatedData: bytes('context')
 };
 
+const createRange = (data, size = data.length) => ({
+  size,
+  read: async (offset, length) => data.subarray(offset, offset + length)
+});
+
+const joinSlices = slices =>
+  Uint8Array.from(slices.flatMap(slice => [...slice]));
+
+async function encryptMessage(ciphers, params, slices) {
+  const output = [];
+  await ciphers.encrypt(params, slices, {
+    write: async data => void output.push(data)
+  });
+  return joinSlices(output);
+}
+
 export const ciphers = {
   async 'is AES-256-GCM, on parts of larger buffers too'({ ciphers, expect }) {
     const params = {
@@ -18,23 +34,52 @@ export const ciphers = {
       nonce: inset(PARAMS.nonce),
       associatedData: inset(PARAMS.associatedData)
     };
-    const { ciphertext, tag } = await ciphers.encrypt(params, inset(zeros(16)));
-    expect(hex(ciphertext)).toBe('cea7403d4d606b6e074ec5d3baf39d18');
-    expect(hex(tag)).toBe('441f129b57f41f85f1a5e7ec0b203b05');
-    const message = { ciphertext: inset(ciphertext), tag: inset(tag) };
-    expect(hex(await ciphers.decrypt(params, message))).toBe(hex(zeros(16)));
+    const message = await encryptMessage(ciphers, params, [
+      inset(zeros(5)),
+      inset(zeros(11))
+    ]);
+    expect(hex(message.subarray(0, 16))).toBe(
+      'cea7403d4d606b6e074ec5d3baf39d18'
+    );
+    expect(hex(message.subarray(16))).toBe('441f129b57f41f85f1a5e7ec0b203b05');
+    const slices = await ciphers.decrypt(params, createRange(inset(message)));
+    expect(hex(joinSlices(slices))).toBe(hex(zeros(16)));
   },
 
-  async 'gives null for whatever does not verify'({ ciphers, expect }) {
-    const message = await ciphers.encrypt(PARAMS, bytes('secret'));
+  async 'returns null when authentication fails'({ ciphers, expect }) {
+    const message = await encryptMessage(ciphers, PARAMS, [bytes('secret')]);
+    const range = createRange(message);
     const results = await Promise.all([
-      ciphers.decrypt({ ...PARAMS, key: zeros(32).fill(1) }, message),
-      ciphers.decrypt({ ...PARAMS, key: zeros(5) }, message),
-      ciphers.decrypt({ ...PARAMS, associatedData: bytes('other') }, message),
-      ciphers.decrypt(PARAMS, { ...message, ciphertext: zeros(6) }),
-      ciphers.decrypt(PARAMS, { ...message, tag: message.tag.subarray(0, 12) })
+      ciphers.decrypt({ ...PARAMS, key: zeros(32).fill(1) }, range),
+      ciphers.decrypt({ ...PARAMS, key: zeros(5) }, range),
+      ciphers.decrypt({ ...PARAMS, associatedData: bytes('other') }, range),
+      ciphers.decrypt(PARAMS, createRange(message.slice().fill(0, 0, 6)))
     ]);
-    expect(results).toEqual([null, null, null, null, null]);
+    expect(results).toEqual([null, null, null, null]);
+  },
+
+  async 'returns null for a truncated message'({ ciphers, expect }) {
+    const message = await encryptMessage(ciphers, PARAMS, [bytes('secret')]);
+    for (let length = 0; length < message.length; length++) {
+      const range = createRange(message.subarray(0, length));
+      expect(await ciphers.decrypt(PARAMS, range)).toBe(null);
+    }
+  },
+
+  async 'returns null when reads end before the stated size'({
+    ciphers,
+    expect
+  }) {
+    const message = await encryptMessage(ciphers, PARAMS, [bytes('secret')]);
+    for (let length = 0; length < message.length; length++) {
+      const range = createRange(message.subarray(0, length), message.length);
+      expect(await ciphers.decrypt(PARAMS, range)).toBe(null);
+    }
+  },
+
+  async 'rejects when a read of the message fails'({ ciphers, expect }) {
+    const range = { size: 32, read: () => Promise.reject(new Error('EIO')) };
+    expect(await outcome(ciphers.decrypt(PARAMS, range))).toBe('rejected');
   },
 
   async 'derives keys with PBKDF2-SHA256'({ ciphers, expect }) {

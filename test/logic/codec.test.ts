@@ -134,3 +134,24 @@ test('another key or context opens nothing', async () => {
     await expect(opened(bytes, changes)).rejects.toThrow('damaged');
   }
 });
+
+test('concurrent reads of different chunks each return their own bytes', async () => {
+  const plain = randomBytes(3 * CHUNK);
+  const range = await unseal(envelope, rangeOf(await sealed(plain)));
+  const offsets = [2 * CHUNK + 700_000, 5, CHUNK + 300_000];
+
+  const results = await Promise.all(
+    offsets.map(offset => range.read(offset, 100))
+  );
+
+  expect(results.map(bytes => Buffer.from(bytes))).toEqual(
+    offsets.map(offset => plain.subarray(offset, offset + 100))
+  );
+});
+
+test('the first byte of a chunk is withheld when its last byte is corrupt', async () => {
+  const bytes = await sealed(randomBytes(CHUNK));
+  bytes[12 + CHUNK - 1] ^= 1;
+  const range = await unseal(envelope, rangeOf(bytes));
+  await expect(range.read(0, 1)).rejects.toThrow('damaged');
+});

@@ -1,6 +1,7 @@
 import { Failure } from '../failure';
 import type { Files } from '../services/files';
 import { type ByteRange, fromStart } from './ranges';
+import { limitReadSize } from './slices';
 import { type ByteSink, type ByteSource, CHUNK_BYTES } from './streams';
 
 /** Throws `noSpace` when the system knows that `bytes` will not fit. */
@@ -40,7 +41,8 @@ export const readFile = <T>(
   files: Files,
   uri: string,
   consume: (source: ByteSource) => Promise<T>
-): Promise<T> => openFile(files, uri, file => consume(fromStart(file)));
+): Promise<T> =>
+  openFile(files, uri, file => consume(limitReadSize(fromStart(file))));
 
 /** Writes a new file whole, or leaves none. */
 export async function writeFile<T>(

@@ -1,4 +1,6 @@
-import { type ByteSource, NO_BYTES, readUpTo } from './streams';
+// Every title and letter is read through these functions, and each `async` call
+// is costly on Hermes, so wrappers return the inner promise directly.
+import { type ByteSource, concat, NO_BYTES } from './streams';
 
 /** Bytes that can be read in any order, such as an open file. */
 export interface ByteRange {
@@ -9,7 +11,8 @@ export interface ByteRange {
 
 export const rangeOf = (bytes: Uint8Array): ByteRange => ({
   size: bytes.length,
-  read: async (offset, length) => bytes.subarray(offset, offset + length)
+  read: (offset, length) =>
+    Promise.resolve(bytes.subarray(offset, offset + length))
 });
 
 /** A part of `range`, cut short where that ends. */
@@ -21,10 +24,10 @@ export function partOf(
   const size = Math.max(0, Math.min(length, range.size - start));
   return {
     size,
-    read: async (offset, wanted) =>
+    read: (offset, maxLength) =>
       offset < size
-        ? range.read(start + offset, Math.min(wanted, size - offset))
-        : NO_BYTES
+        ? range.read(start + offset, Math.min(maxLength, size - offset))
+        : Promise.resolve(NO_BYTES)
   };
 }
 
@@ -40,9 +43,30 @@ export function fromStart(range: ByteRange, start = 0): ByteSource {
 }
 
 /** Exactly `length` bytes from `start`, unless the range ends first. */
-export const readPart = (
+export async function readPart(
   range: ByteRange,
   start: number,
   length: number
-): Promise<Uint8Array> =>
-  readUpTo(fromStart(range, start), Math.min(length, range.size - start));
+): Promise<Uint8Array> {
+  const end = Math.min(start + length, range.size);
+  const parts: Uint8Array[] = [];
+  for (let offset = start; offset < end;) {
+    const part = await range.read(offset, end - offset);
+    if (part.length === 0) break;
+    parts.push(part);
+    offset += part.length;
+  }
+  return concat(parts);
+}
+
+/** Exactly `length` bytes, unless the source ends first. */
+export function readUpTo(
+  source: ByteSource,
+  length: number
+): Promise<Uint8Array> {
+  const range: ByteRange = {
+    size: length,
+    read: (_offset, maxLength) => source.read(maxLength)
+  };
+  return readPart(range, 0, length);
+}

@@ -10,7 +10,7 @@ export interface ByteSink {
   write(bytes: Uint8Array): Promise<void>;
 }
 
-/** The codec's chunk, and so the size that moves through it without a copy. */
+/** The plaintext size of one authenticated chunk of the codec. */
 export const CHUNK_BYTES = 1_048_576;
 
 export const NO_BYTES: Uint8Array = new Uint8Array(0);
@@ -25,11 +25,10 @@ export const utf8 = (text: string): Uint8Array => encoder.encode(text);
 export const startsWith = (bytes: Uint8Array, prefix: Uint8Array): boolean =>
   prefix.every((byte, index) => bytes[index] === byte);
 
-/** `reusable` takes the result when it has just that size. */
-export function concat(parts: Uint8Array[], reusable = NO_BYTES): Uint8Array {
+export function concat(parts: Uint8Array[]): Uint8Array {
   if (parts.length < 2) return parts[0] ?? NO_BYTES;
   const length = parts.reduce((sum, part) => sum + part.length, 0);
-  const whole = reusable.length === length ? reusable : new Uint8Array(length);
+  const whole = new Uint8Array(length);
   let offset = 0;
   for (const part of parts) {
     whole.set(part, offset);
@@ -38,22 +37,7 @@ export function concat(parts: Uint8Array[], reusable = NO_BYTES): Uint8Array {
   return whole;
 }
 
-/** Exactly `length` bytes, unless the source ends first. */
-export async function readUpTo(
-  source: ByteSource,
-  length: number
-): Promise<Uint8Array> {
-  const parts: Uint8Array[] = [];
-  for (let missing = length; missing > 0;) {
-    const part = await source.read(missing);
-    if (part.length === 0) break;
-    parts.push(part);
-    missing -= part.length;
-  }
-  return concat(parts);
-}
-
-/** Moves a source to its end, one chunk at a time, and counts its bytes. */
+/** Copies `source` to `sink` and returns the byte count. */
 export async function pipe(
   source: ByteSource,
   sink: ByteSink,

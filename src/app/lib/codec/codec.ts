@@ -1,5 +1,6 @@
 // The one codec, from a title to a whole backup. docs/format.md specifies it.
-import { type ByteRange, readPart } from '../bytes/ranges';
+import { type ByteRange, partOf, readPart } from '../bytes/ranges';
+import { drainSlices, readFromSlices, SLICE_BYTES } from '../bytes/slices';
 import { type ByteSink, CHUNK_BYTES, concat, NO_BYTES } from '../bytes/streams';
 import { Failure } from '../failure';
 import type { Ciphers, GcmParams } from '../services/ciphers';
@@ -40,22 +41,16 @@ export async function seal<T>(
 ): Promise<T> {
   const iv = envelope.ciphers.randomBytes(IV_BYTES);
   let index = 0;
-  let held: Uint8Array[] = [];
-  let room = CHUNK_BYTES;
-  // In a backup nearly every chunk comes in parts: join them in one buffer.
-  let joined = NO_BYTES;
+  const pendingParts: Uint8Array[] = [];
+  let remainingBytes = CHUNK_BYTES;
 
-  const flush = async (last: boolean): Promise<void> => {
-    const chunk = concat(held, joined);
-    if (held.length > 1) joined = chunk;
-    const { ciphertext, tag } = await envelope.ciphers.encrypt(
+  const encryptChunk = async (last: boolean): Promise<void> => {
+    await envelope.ciphers.encrypt(
       chunkParams(envelope, iv, index++, last),
-      chunk
+      drainSlices(pendingParts),
+      output
     );
-    held = [];
-    room = CHUNK_BYTES;
-    await output.write(ciphertext);
-    await output.write(tag);
+    remainingBytes = CHUNK_BYTES;
   };
 
   await output.write(iv);
@@ -63,36 +58,34 @@ export async function seal<T>(
     async write(bytes) {
       for (let offset = 0; offset < bytes.length;) {
         // A full chunk waits for the next byte: only the end marks the last.
-        if (room === 0) await flush(false);
-        const part = bytes.subarray(offset, offset + room);
-        held.push(part);
-        room -= part.length;
+        if (remainingBytes === 0) await encryptChunk(false);
+        const maxLength = Math.min(remainingBytes, SLICE_BYTES);
+        const part = bytes.subarray(offset, offset + maxLength);
+        pendingParts.push(part);
+        remainingBytes -= part.length;
         offset += part.length;
       }
     }
   });
-  if (held.length === 0) throw new Failure('fileEmpty');
-  await flush(true);
+  if (pendingParts.length === 0) throw new Failure('fileEmpty');
+  await encryptChunk(true);
   return result;
 }
 
-async function openChunk(
+async function decryptChunk(
   envelope: Envelope,
   iv: Uint8Array,
   index: number,
   last: boolean,
-  chunk: Uint8Array
-): Promise<Uint8Array> {
-  if (chunk.length <= TAG_BYTES) throw new Failure('damaged');
-  const opened = await envelope.ciphers.decrypt(
+  chunk: ByteRange
+): Promise<Uint8Array[]> {
+  if (chunk.size <= TAG_BYTES) throw new Failure('damaged');
+  const slices = await envelope.ciphers.decrypt(
     chunkParams(envelope, iv, index, last),
-    {
-      ciphertext: chunk.subarray(0, -TAG_BYTES),
-      tag: chunk.subarray(-TAG_BYTES)
-    }
+    chunk
   );
-  if (!opened) throw new Failure('damaged');
-  return opened;
+  if (!slices) throw new Failure('damaged');
+  return slices;
 }
 
 /**
@@ -113,22 +106,23 @@ export async function unseal(
   const size =
     last * CHUNK_BYTES + Math.max(1, input.size - startOf(last) - TAG_BYTES);
   const iv = await readPart(input, 0, IV_BYTES);
-  let held = { index: -1, plain: NO_BYTES };
+  let cached: { index: number; slices: Uint8Array[] } | null = null;
 
   return {
     size,
     async read(offset, length) {
       if (offset >= size) return NO_BYTES;
       const index = Math.floor(offset / CHUNK_BYTES);
-      if (index !== held.index) {
-        const chunk = await readPart(input, startOf(index), SEALED_CHUNK_BYTES);
-        held = {
+      if (cached?.index !== index) {
+        // Lets the previous chunk be garbage collected during decryption.
+        cached = null;
+        const chunk = partOf(input, startOf(index), SEALED_CHUNK_BYTES);
+        cached = {
           index,
-          plain: await openChunk(envelope, iv, index, index === last, chunk)
+          slices: await decryptChunk(envelope, iv, index, index === last, chunk)
         };
       }
-      const start = offset % CHUNK_BYTES;
-      return held.plain.subarray(start, start + length);
+      return readFromSlices(cached.slices, offset % CHUNK_BYTES, length);
     }
   };
 }

@@ -1,6 +1,6 @@
 import { filetypemime, register } from 'magic-bytes.js';
 import { readFile, removeQuietly, requireSpace } from '../bytes/fileStreams';
-import { readUpTo } from '../bytes/streams';
+import { readUpTo } from '../bytes/ranges';
 import { Failure } from '../failure';
 import { type Job, pace } from '../job';
 import type { Journal } from '../journal/journal';

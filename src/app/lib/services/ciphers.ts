@@ -1,23 +1,30 @@
+import type { ByteRange } from '../bytes/ranges';
+import type { ByteSink } from '../bytes/streams';
+
 export interface GcmParams {
   key: Uint8Array;
   nonce: Uint8Array;
   associatedData: Uint8Array;
 }
 
-export interface GcmMessage {
-  ciphertext: Uint8Array;
-  /** Always 16 bytes. */
-  tag: Uint8Array;
-}
-
 export interface Ciphers {
   randomBytes(length: number): Uint8Array;
   /** A random version 4 UUID in lower case. */
   randomId(): string;
-  /** AES-256-GCM. Neither the plaintext nor the associated data is empty. */
-  encrypt(params: GcmParams, plaintext: Uint8Array): Promise<GcmMessage>;
-  /** The plaintext, or null when the message does not verify. */
-  decrypt(params: GcmParams, message: GcmMessage): Promise<Uint8Array | null>;
+  /**
+   * Encrypts the concatenation of `slices` with AES-256-GCM, and writes the
+   * ciphertext and then the 16-byte tag to `output`. No input may be empty.
+   */
+  encrypt(
+    params: GcmParams,
+    slices: Iterable<Uint8Array>,
+    output: ByteSink
+  ): Promise<void>;
+  /**
+   * Decrypts the output of `encrypt`. Returns the plaintext in slices, or null
+   * when `message` fails authentication. Read errors propagate.
+   */
+  decrypt(params: GcmParams, message: ByteRange): Promise<Uint8Array[] | null>;
   /** 32 bytes of PBKDF2-SHA256, computed off the JavaScript thread. */
   deriveKey(
     secret: Uint8Array,

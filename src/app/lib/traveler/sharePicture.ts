@@ -1,11 +1,6 @@
 import { readFile, removeQuietly } from '../bytes/fileStreams';
-import {
-  type ByteSink,
-  type ByteSource,
-  concat,
-  pipe,
-  readUpTo
-} from '../bytes/streams';
+import { readUpTo } from '../bytes/ranges';
+import { type ByteSink, type ByteSource, concat, pipe } from '../bytes/streams';
 import { Failure } from '../failure';
 import type { Services } from '../services';
 import { type ScratchFile, writeScratchFile } from '../storage/scratch';

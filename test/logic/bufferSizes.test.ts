@@ -1,0 +1,82 @@
+// Buffer sizes determine peak memory on Hermes: see `SLICE_BYTES`.
+import { seal } from '~/app/lib/codec/codec';
+import { openPhone } from '../support/archives';
+import { createPhone, photoBytes, sealCapsule } from '../support/phone';
+
+const EXPECTED_MAX_BYTES = 256 * 1024;
+const PHOTO_BYTES = 3_000_000;
+
+/** Returns an object that tracks the largest read and write on `files`. */
+function trackMaxTransferSizes(files) {
+  const maxSizes = { read: 0, write: 0 };
+  const { open, create } = files;
+  files.open = async uri => {
+    const reader = await open(uri);
+    const read = (offset, length) => {
+      maxSizes.read = Math.max(maxSizes.read, length);
+      return reader.read(offset, length);
+    };
+    return { ...reader, read };
+  };
+  files.create = async uri => {
+    const writer = await create(uri);
+    const write = bytes => {
+      maxSizes.write = Math.max(maxSizes.write, bytes.length);
+      return writer.write(bytes);
+    };
+    return { ...writer, write };
+  };
+  return maxSizes;
+}
+
+const sealLargePhoto = phone =>
+  sealCapsule(phone.journal, {}, [
+    phone.pick('photo', photoBytes(PHOTO_BYTES))
+  ]);
+
+describe('file reads and writes are at most 256 KiB', () => {
+  const expectedSizes = { read: EXPECTED_MAX_BYTES, write: EXPECTED_MAX_BYTES };
+
+  test('when attaching a photo', async () => {
+    const phone = await openPhone();
+    const maxSizes = trackMaxTransferSizes(phone.services.files);
+    await sealLargePhoto(phone);
+    expect(maxSizes).toEqual(expectedSizes);
+  });
+
+  test('when backing up', async () => {
+    const phone = await openPhone();
+    await sealLargePhoto(phone);
+    const maxSizes = trackMaxTransferSizes(phone.services.files);
+    await phone.backUp();
+    expect(maxSizes).toEqual(expectedSizes);
+  });
+
+  test('when restoring', async () => {
+    const phone = await openPhone();
+    await sealLargePhoto(phone);
+    const backup = await phone.backUp();
+    const maxSizes = trackMaxTransferSizes(phone.services.files);
+    await phone.restore(backup);
+    expect(maxSizes).toEqual(expectedSizes);
+  });
+});
+
+test('the codec concatenates small writes before it encrypts them', async () => {
+  const envelope = {
+    ciphers: createPhone().services.ciphers,
+    key: new Uint8Array(32),
+    context: Buffer.from('context')
+  };
+  const writeSizes = [];
+  const output = { write: async bytes => void writeSizes.push(bytes.length) };
+
+  await seal(envelope, output, async plaintext => {
+    for (let index = 0; index < 300; index++) {
+      await plaintext.write(new Uint8Array(1000));
+    }
+  });
+
+  // The IV, two slices of ciphertext, and the tag.
+  expect(writeSizes).toEqual([12, 262_000, 38_000, 16]);
+});
