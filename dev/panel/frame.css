@@ -2,6 +2,7 @@
  * Where the phone's screen and the panel sit. The <html> element itself is the
  * screen, because the safe-area library takes the app's frame from it.
  * Each :has() names its depth, so that no change in the app starts a search.
+ * No :has() rule targets `*`: every DOM insertion would restyle the whole page.
  */
 html:has(> body > * > .dev-panel) {
   --dev-handle: 24px;
@@ -129,10 +130,13 @@ body:has(> * > .dev-switcher) #root {
 }
 
 /* What each system does to an app that has asked to be hidden. */
-body:has(> * > [data-shield='ios']) #root > * {
-  filter: blur(24px);
+body:has(> * > [data-shield]) #root::after {
+  content: '';
+  position: absolute;
+  inset: 0;
+  backdrop-filter: blur(24px);
 }
 
-body:has(> * > [data-shield='android']) #root > * {
-  opacity: 0;
+body:has(> * > [data-shield='android']) #root::after {
+  background: var(--dev-fill);
 }
