@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { endOfDay } from 'date-fns/endOfDay';
 import { startOfDay } from 'date-fns/startOfDay';
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
@@ -15,7 +15,7 @@ import {
 import { useFormat } from '../hooks/useFormat';
 import { useNow } from '../hooks/useNow';
 import type { Capsule } from '../lib/capsules/capsules';
-import { capsuleState } from '../lib/capsules/rules';
+import { type CapsuleState, capsuleState } from '../lib/capsules/rules';
 import { minutesLeft } from '../lib/time/countdown';
 import { LOCKED_DETAIL, REVEAL } from '../screens';
 import { CATEGORY_LOOKS } from './categoryLooks';
@@ -30,6 +30,32 @@ function Countdown({ until }: { until: number }): ReactElement {
     </Text>
   );
 }
+
+/** Memoized because a search keystroke re-renders the row around it. */
+const StatusLine = memo(function StatusLine({
+  state,
+  status,
+  dateText,
+  unlockAt
+}: {
+  state: CapsuleState;
+  status: string;
+  dateText: string;
+  unlockAt: number;
+}): ReactElement {
+  return (
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+      <Text variant="secondary" tone="hint">
+        {dateText}
+      </Text>
+      {state === 'locked' ? (
+        <Countdown until={unlockAt} />
+      ) : (
+        <Tag label={status} mode={state === 'ready' ? 'filled' : 'tinted'} />
+      )}
+    </View>
+  );
+});
 
 /** Keeps the spoken countdown current without redrawing its children. */
 function SpokenRow({
@@ -68,7 +94,11 @@ function CapsuleRow({
   const moment = openedAt ?? unlockAt;
   const [dayFrom, dayTo] = [+startOfDay(moment), +endOfDay(moment)];
   const today = useNow(now => now >= dayFrom && now <= dayTo);
-  const when = today ? format.time(moment) : format.date(moment);
+  // `Intl` formatting is a native call on a phone.
+  const dateText = useMemo(
+    () => (today ? format.time(moment) : format.date(moment)),
+    [format, moment, today]
+  );
   const status = t(
     openedEarly ? 'capsule.openedEarly' : `capsule.states.${state}`
   );
@@ -79,7 +109,7 @@ function CapsuleRow({
       locked
         ? t('capsule.opensIn', { time: format.spokenCountdown(minutes) })
         : status,
-      when
+      dateText
     ].join(', ');
 
   return (
@@ -96,19 +126,12 @@ function CapsuleRow({
           <IconBadge {...look} />
           <View className="flex-1 gap-0.5">
             <Text variant="strong">{markedTitle ?? title}</Text>
-            <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-              <Text variant="secondary" tone="hint">
-                {when}
-              </Text>
-              {locked ? (
-                <Countdown until={unlockAt} />
-              ) : (
-                <Tag
-                  label={status}
-                  mode={state === 'ready' ? 'filled' : 'tinted'}
-                />
-              )}
-            </View>
+            <StatusLine
+              state={state}
+              status={status}
+              dateText={dateText}
+              unlockAt={unlockAt}
+            />
           </View>
         </View>
         {children}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { type Hue, HUES } from '../palette';
 import Icon, { type IconName } from './Icon';
@@ -9,7 +9,7 @@ export interface Look {
   icon: IconName;
 }
 
-export default function IconBadge({
+function IconBadge({
   hue,
   icon,
   size = 40
@@ -23,3 +23,5 @@ export default function IconBadge({
     </View>
   );
 }
+
+export default memo(IconBadge);

@@ -28,6 +28,9 @@ import SearchField from './SearchField';
 /** A keystroke redraws every mounted row, so those out of view wait for a scroll. */
 const TYPING_DRAW_DISTANCE = 20;
 
+/** Rows in FlashList's recycle pool stay mounted, so they re-render too. */
+const MAX_POOLED_ROWS = 1;
+
 const idOf = (entry: Entry): string => entry.capsule.id;
 
 /** The list of capsules, under its search, filters and sort. */
@@ -90,6 +93,7 @@ export default function CapsuleFinder({
         renderItem={({ item }) => (
           <EntryRow {...item} words={words} menu={menu} />
         )}
+        maxItemsInRecyclePool={MAX_POOLED_ROWS}
         {...(typing && { drawDistance: TYPING_DRAW_DISTANCE })}
         onScroll={({ nativeEvent }) => {
           if (nativeEvent.contentOffset.y > 0) setTyping(false);
