@@ -11,6 +11,22 @@ export interface JobDisplay {
   showProgress(share: number): void;
 }
 
+/** Holds the progress state, so that an update does not re-render the sheet. */
+function JobProgress({
+  ref,
+  label
+}: {
+  ref: Ref<JobDisplay>;
+  label: string;
+}): ReactElement {
+  // Whole percents, so that a job of any size re-renders at most 100 times.
+  const [percent, setPercent] = useState(0);
+  useImperativeHandle(ref, () => ({
+    showProgress: share => setPercent(Math.floor(share * 100))
+  }));
+  return <ProgressRing share={percent / 100} label={label} />;
+}
+
 export default function JobSheet({
   ref,
   title,
@@ -21,11 +37,6 @@ export default function JobSheet({
   onCancel: () => void;
 }): ReactElement {
   const { t } = useTranslation();
-  // Whole percents, so that a job of any size redraws a hundred times at most.
-  const [percent, setPercent] = useState(0);
-  useImperativeHandle(ref, () => ({
-    showProgress: share => setPercent(Math.floor(share * 100))
-  }));
   return (
     <Sheet
       compact
@@ -35,7 +46,7 @@ export default function JobSheet({
         <Button mode="tinted" label={t('common.cancel')} onPress={onCancel} />
       }
     >
-      <ProgressRing share={percent / 100} label={title} />
+      <JobProgress ref={ref} label={title} />
       <Text variant="secondary" tone="muted" className="text-center">
         {t('common.keepOpen')}
       </Text>

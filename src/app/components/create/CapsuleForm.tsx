@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useCallback, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -61,7 +61,8 @@ export default function CapsuleForm({
     resolver: (...input) =>
       zodResolver(capsuleRules(clock.now(), attached))(...input)
   });
-  const { control, getFieldState, trigger } = form;
+  const { control, getFieldState, setFocus, trigger } = form;
+  const focusLetter = useCallback(() => setFocus('body'), [setFocus]);
   const autosave = useAutosave(draft.id, form);
   // An attachment answers the message that the capsule is empty.
   useEffect(() => {
@@ -113,10 +114,7 @@ export default function CapsuleForm({
           {!draft.fields && <ErrorText message={t('create.draft.damaged')} />}
           {isTemplateId(templateId) && <RitualPrompt id={templateId} />}
           <View ref={section('title')}>
-            <TitleField
-              control={control}
-              onNext={() => form.setFocus('body')}
-            />
+            <TitleField control={control} onNext={focusLetter} />
           </View>
           <View ref={section('body')}>
             <LetterField control={control} />

@@ -1,5 +1,6 @@
-// Each field follows its own value, so a keystroke redraws only its field.
-import type { ReactElement } from 'react';
+// Each field subscribes to its own value and is memoized, so a keystroke
+// re-renders one field, and an autosave or a new attachment re-renders none.
+import { memo, type ReactElement } from 'react';
 import { type Control, useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField, Text, TextField } from '~/common/ui';
@@ -16,7 +17,7 @@ interface Props {
   control: Control<CapsuleFields>;
 }
 
-export function TitleField({
+export const TitleField = memo(function TitleField({
   control,
   onNext
 }: Props & { onNext: () => void }): ReactElement {
@@ -39,10 +40,12 @@ export function TitleField({
       onSubmitEditing={onNext}
     />
   );
-}
+});
 
 /** It grows with the letter, so the page scrolls to follow the caret. */
-export function LetterField({ control }: Props): ReactElement {
+export const LetterField = memo(function LetterField({
+  control
+}: Props): ReactElement {
   const { t } = useTranslation();
   const {
     field: { ref, value, onChange },
@@ -62,9 +65,11 @@ export function LetterField({ control }: Props): ReactElement {
       onChangeText={onChange}
     />
   );
-}
+});
 
-export function CategoryField({ control }: Props): ReactElement {
+export const CategoryField = memo(function CategoryField({
+  control
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'category' });
   return (
@@ -79,9 +84,11 @@ export function CategoryField({ control }: Props): ReactElement {
       onChange={field.onChange}
     />
   );
-}
+});
 
-export function UnlockField({ control }: Props): ReactElement {
+export const UnlockField = memo(function UnlockField({
+  control
+}: Props): ReactElement {
   const { field, fieldState } = useController({ control, name: 'unlockAt' });
   const { field: delayField } = useController({ control, name: 'unlockDelay' });
   return (
@@ -94,10 +101,12 @@ export function UnlockField({ control }: Props): ReactElement {
       }}
     />
   );
-}
+});
 
 /** Goes with Seal, so that nobody seals without having seen the date. */
-export function UnlockSummary({ control }: Props): ReactElement {
+export const UnlockSummary = memo(function UnlockSummary({
+  control
+}: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const unlockAt = useWatch({ control, name: 'unlockAt' });
@@ -106,4 +115,4 @@ export function UnlockSummary({ control }: Props): ReactElement {
       {t('create.form.until', { date: format.dateTime(unlockAt) })}
     </Text>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Touchable } from '~/common/ui';
@@ -27,7 +27,7 @@ function Thumbnail({
       aria-label={
         copy.failure === 'damaged' ? t('media.damaged', { name }) : name
       }
-      className="flex-1 overflow-hidden bg-skeleton"
+      className="flex-1 overflow-hidden"
       onPress={onPress}
     >
       <CopiedPhoto
@@ -49,6 +49,8 @@ export default function PhotoGrid({
 }): ReactElement {
   const { t } = useTranslation();
   const showPhotos = usePhotoViewer();
+  // False in the first render: thumbnails mount in time slices, after the letter.
+  const showsThumbnails = useDeferredValue(true, false);
   const total = photos.length;
   const leading = total % COLUMNS;
   return (
@@ -65,13 +67,17 @@ export default function PhotoGrid({
                 aspectRatio: across === 1 ? 4 / 3 : 1
               }}
             >
-              <View className="absolute inset-0.5">
-                <Thumbnail
-                  photo={photo}
-                  name={t('media.photoOf', { number: index + 1, total })}
-                  isFullWidth={across === 1}
-                  onPress={() => showPhotos(photos, index, { shareable: true })}
-                />
+              <View className="absolute inset-0.5 bg-skeleton">
+                {showsThumbnails && (
+                  <Thumbnail
+                    photo={photo}
+                    name={t('media.photoOf', { number: index + 1, total })}
+                    isFullWidth={across === 1}
+                    onPress={() =>
+                      showPhotos(photos, index, { shareable: true })
+                    }
+                  />
+                )}
               </View>
             </View>
           );
