@@ -3,7 +3,7 @@ import { seal } from '~/app/lib/codec/codec';
 import { openPhone } from '../support/archives';
 import { createPhone, photoBytes, sealCapsule } from '../support/phone';
 
-const EXPECTED_MAX_BYTES = 256 * 1024;
+const EXPECTED_MAX_BYTES = 512 * 1024;
 const PHOTO_BYTES = 3_000_000;
 
 /** Returns an object that tracks the largest read and write on `files`. */
@@ -34,7 +34,7 @@ const sealLargePhoto = phone =>
     phone.pick('photo', photoBytes(PHOTO_BYTES))
   ]);
 
-describe('file reads and writes are at most 256 KiB', () => {
+describe('file reads and writes are at most 512 KiB', () => {
   const expectedSizes = { read: EXPECTED_MAX_BYTES, write: EXPECTED_MAX_BYTES };
 
   test('when attaching a photo', async () => {
@@ -72,11 +72,11 @@ test('the codec concatenates small writes before it encrypts them', async () => 
   const output = { write: async bytes => void writeSizes.push(bytes.length) };
 
   await seal(envelope, output, async plaintext => {
-    for (let index = 0; index < 300; index++) {
+    for (let index = 0; index < 600; index++) {
       await plaintext.write(new Uint8Array(1000));
     }
   });
 
   // The IV, two slices of ciphertext, and the tag.
-  expect(writeSizes).toEqual([12, 262_000, 38_000, 16]);
+  expect(writeSizes).toEqual([12, 524_000, 76_000, 16]);
 });

@@ -2,11 +2,11 @@ import { type ByteSource, concat, NO_BYTES } from './streams';
 
 /**
  * The maximum size of a buffer that a file read or a cipher call allocates.
- * Hermes runs a young collection after every 4 MiB of buffers, and a buffer that
- * is live at that time stays allocated until a full collection. Most 1 MiB
- * buffers would survive; most slices do not.
+ * Hermes runs a young collection after at most 4 MiB of buffers, and those that
+ * are live at that time stay allocated until a full collection. A smaller size
+ * therefore lowers peak memory, at the cost of more native calls.
  */
-export const SLICE_BYTES = 262_144;
+export const SLICE_BYTES = 524_288;
 
 /** Wraps `source` so that no read returns more than `SLICE_BYTES`. */
 export const limitReadSize = (source: ByteSource): ByteSource => ({
