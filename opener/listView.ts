@@ -1,3 +1,4 @@
+import { fold } from '~/app/lib/search/fold';
 import { banner, button, el } from './dom';
 import { format, t } from './language';
 import type { Listed, Listing } from './listing';
@@ -5,9 +6,6 @@ import { capsuleRow, predictionRow, projectRow } from './rows';
 
 const PAGE_ROWS = 50;
 const SEARCH_FROM = 10;
-
-const fold = (text: string): string =>
-  text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase().trim();
 
 /** A list that grows a page at a time. */
 function pagedList<Item>(
@@ -48,9 +46,9 @@ function searchableList(
   });
   const status = el('p', { class: 'note', role: 'status' });
   search.addEventListener('input', () => {
-    const wanted = fold(search.value);
+    const query = fold(search.value).trim();
     const found = capsules.filter(({ frame }) =>
-      fold(frame.title).includes(wanted)
+      fold(frame.title).includes(query)
     );
     const next = pagedList(found, toRow);
     results.replaceWith(next);

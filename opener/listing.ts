@@ -111,6 +111,8 @@ export async function listFile(
   listing.capsules.sort((a, b) => a.frame.unlockAt - b.frame.unlockAt);
   listing.projects.sort((a, b) => a.frame.createdAt - b.frame.createdAt);
   listing.predictions.sort((a, b) => a.revealAt - b.revealAt);
+  // Keeps sorting and the caller's rendering in separate tasks.
+  await browserEventLoop.yieldToEventLoop();
   return listing;
 }
 
