@@ -42,9 +42,8 @@ export function createNodeServices(
         weekStartsOn: 0,
         uses24HourClock: false
       }),
-      // Shorter than one chunk takes, so a job yields after every chunk. V8
-      // finishes garbage collection between tasks, which bounds peak memory.
-      timeSliceMs: 0.25,
+      // As on Android.
+      timeSliceMs: 2,
       yieldToEventLoop: () => setImmediate(),
       reload: needsPerson
     }),
