@@ -241,3 +241,13 @@ test('each sort runs both ways, across pages', async () => {
     expect(await find('', { sort: ascending })).toEqual(expected);
   }
 });
+
+test('includeLetters keeps the snapshot when nothing is left to read', async () => {
+  const { collection } = await phoneWith([OPENED]);
+  await collection.includeLetters();
+  const expectedSnapshot = collection.snapshot();
+
+  await collection.includeLetters();
+
+  expect(collection.snapshot()).toBe(expectedSnapshot);
+});

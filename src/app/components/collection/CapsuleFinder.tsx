@@ -1,12 +1,13 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import {
   Button,
   EmptyState,
   List,
   Skeleton,
+  Text,
   useAnnouncement
 } from '~/common/ui';
 import { useCapsuleMenu } from '../../hooks/useCapsuleMenu';
@@ -100,13 +101,17 @@ export default function CapsuleFinder({
         }}
         onScrollBeginDrag={Keyboard.dismiss}
         ListHeaderComponent={
-          <ListControls
-            status={status}
-            filters={filters}
-            sort={sort}
-            onFilters={setFilters}
-            onSort={setSort}
-          />
+          <View className="gap-2 pb-2">
+            <ListControls
+              filters={filters}
+              sort={sort}
+              onFilters={setFilters}
+              onSort={setSort}
+            />
+            <Text variant="secondary" tone="hint" className="px-1">
+              {status}
+            </Text>
+          </View>
         }
         ListEmptyComponent={
           awaited ? (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
@@ -30,15 +30,13 @@ function Control({
   );
 }
 
-/** The head of the list: its filters, its order and how much they leave. */
-export default function ListControls({
-  status,
+/** The list's filter and sort controls. */
+function ListControls({
   filters,
   sort,
   onFilters,
   onSort
 }: {
-  status: string;
   filters: Filters;
   sort: Sort;
   onFilters: (filters: Filters) => void;
@@ -65,7 +63,7 @@ export default function ListControls({
     ));
 
   return (
-    <View className="gap-2 pb-2">
+    <>
       <View className="-my-1 flex-row flex-wrap justify-between gap-x-4 px-1">
         <Control
           icon="filter-variant"
@@ -88,9 +86,8 @@ export default function ListControls({
           onChange={onFilters}
         />
       )}
-      <Text variant="secondary" tone="hint" className="px-1">
-        {status}
-      </Text>
-    </View>
+    </>
   );
 }
+
+export default memo(ListControls);

@@ -51,6 +51,8 @@ function createCollection(journal: Journal): Collection {
     return lettersWanted && lettersToRead.length > 0 ? 'letters' : null;
   };
 
+  const hasPendingWork = (): boolean => log !== 'read' || reading() !== null;
+
   const publish = (failure: FailureCode | null = null): void => {
     snapshot = { orders, reading: reading(), failure };
     listeners.forEach(listener => listener());
@@ -97,7 +99,7 @@ function createCollection(journal: Journal): Collection {
           publishedAt = clock.uptime();
         }
         await step(0);
-      } while (log !== 'read' || reading());
+      } while (hasPendingWork());
     } catch (error) {
       failure = failureCode(error);
       log = 'unstarted';
@@ -109,7 +111,11 @@ function createCollection(journal: Journal): Collection {
     publish(failure);
   };
 
-  const catchUp = (): Promise<void> => (running ??= run());
+  const catchUp = async (): Promise<void> => {
+    // A run always publishes, and each new snapshot repeats the search.
+    if (hasPendingWork()) running ??= run();
+    await running;
+  };
 
   journal.onChange('records', () => {
     if (log === 'read') log = 'unread';
