@@ -5,9 +5,9 @@ import {
 } from '~/app/lib/capsules/capsules';
 import { collectionOf } from '~/app/lib/collection/collection';
 import {
+  createEntrySearch,
   lastUnlock,
-  NO_FILTERS,
-  selectEntries
+  NO_FILTERS
 } from '~/app/lib/collection/select';
 import { searchWords } from '~/app/lib/search/fold';
 import { updateSettings } from '~/app/lib/settings/settings';
@@ -24,11 +24,12 @@ function titlesIn(
   query = '',
   { sort = 'oldest', now = START, ...filters } = {}
 ) {
-  return selectEntries(
+  const searchEntries = createEntrySearch(
     orders,
-    { words: searchWords(query), filters: { ...NO_FILTERS, ...filters }, sort },
+    { filters: { ...NO_FILTERS, ...filters }, sort },
     lastUnlock(orders, now)
-  ).map(entry => entry.capsule.title);
+  );
+  return searchEntries(searchWords(query)).map(entry => entry.capsule.title);
 }
 
 async function phoneWith(list) {

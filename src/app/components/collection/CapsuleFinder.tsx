@@ -15,9 +15,9 @@ import { useNow } from '../../hooks/useNow';
 import type { Snapshot } from '../../lib/collection/collection';
 import type { Entry } from '../../lib/collection/entries';
 import {
+  createEntrySearch,
   lastUnlock,
   NO_FILTERS,
-  selectEntries,
   type Sort
 } from '../../lib/collection/select';
 import { searchWords } from '../../lib/search/fold';
@@ -57,10 +57,11 @@ export default function CapsuleFinder({
     filters.states.length > 0 ? lastUnlock(orders, now) : 0
   );
   // By snapshot, since letters arrive without changing the orders.
-  const found = useMemo(
-    () => selectEntries(snapshot.orders, { words, filters, sort }, asOf),
-    [asOf, filters, snapshot, sort, words]
+  const searchEntries = useMemo(
+    () => createEntrySearch(snapshot.orders, { filters, sort }, asOf),
+    [asOf, filters, snapshot, sort]
   );
+  const found = useMemo(() => searchEntries(words), [searchEntries, words]);
 
   const list = useRef<FlashListRef<Entry>>(null);
   useEffect(

@@ -23,20 +23,23 @@ export const SORTS = {
 
 export type Sort = keyof typeof SORTS;
 
-interface Selection {
-  /** From `searchWords`. Each must be in the title or in the opened letter. */
+/**
+ * Returns the entries whose title or opened letter contains each of `words`,
+ * which come from `searchWords`.
+ */
+type EntrySearch = (words: string[]) => Entry[];
+
+interface SearchResult {
   words: string[];
-  filters: Filters;
-  sort: Sort;
+  entries: Entry[];
 }
 
-export function selectEntries(
-  orders: Orders,
-  { words, filters: { categories, states, contents }, sort }: Selection,
+function applyFilters(
+  entries: Entry[],
+  { categories, states, contents }: Filters,
   now: number
 ): Entry[] {
-  const { key, descending } = SORTS[sort];
-  let found = orders[key];
+  let found = entries;
   if (categories.length > 0) {
     found = found.filter(({ capsule }) =>
       categories.includes(capsule.category)
@@ -52,13 +55,47 @@ export function selectEntries(
       entry.contents.some(type => contents.includes(type))
     );
   }
-  for (const word of words) {
-    found = found.filter(
-      ({ foldedTitle, letter }) =>
-        foldedTitle.includes(word) || letter?.folded.includes(word)
-    );
-  }
-  return descending ? found.slice().reverse() : found;
+  return found;
+}
+
+const filterByWord = (entries: Entry[], word: string): Entry[] =>
+  entries.filter(
+    ({ foldedTitle, letter }) =>
+      foldedTitle.includes(word) || letter?.folded.includes(word)
+  );
+
+/** Whether every match of `words` is also a match of `previousWords`. */
+const isNarrowerQuery = (words: string[], previousWords: string[]): boolean =>
+  previousWords.every(previous => words.some(word => word.includes(previous)));
+
+/**
+ * Creates a search over one snapshot's `orders`. A query that extends the
+ * previous one scans only the previous matches, so each snapshot needs its own.
+ */
+export function createEntrySearch(
+  orders: Orders,
+  { filters, sort }: { filters: Filters; sort: Sort },
+  now: number
+): EntrySearch {
+  const { key, descending } = SORTS[sort];
+  const filtered = applyFilters(orders[key], filters, now);
+  const emptyQueryResult: SearchResult = {
+    words: [],
+    entries: descending ? filtered.slice().reverse() : filtered
+  };
+  let previous = emptyQueryResult;
+
+  return words => {
+    const base = isNarrowerQuery(words, previous.words)
+      ? previous
+      : emptyQueryResult;
+    let { entries } = base;
+    for (const word of words) {
+      if (!base.words.includes(word)) entries = filterByWord(entries, word);
+    }
+    previous = { words, entries };
+    return entries;
+  };
 }
 
 /**
