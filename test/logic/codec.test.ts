@@ -155,3 +155,16 @@ test('the first byte of a chunk is withheld when its last byte is corrupt', asyn
   const range = await unseal(envelope, rangeOf(bytes));
   await expect(range.read(0, 1)).rejects.toThrow('damaged');
 });
+
+test('sealing fails when the producer catches a write error and continues', async () => {
+  const write = jest
+    .fn()
+    .mockResolvedValueOnce() // The IV.
+    .mockRejectedValueOnce(new Error('EIO'));
+
+  const sealing = seal(envelope, { write }, plain =>
+    plain.write(randomBytes(CHUNK + 1)).catch(() => {})
+  );
+
+  await expect(sealing).rejects.toThrow('unexpected');
+});

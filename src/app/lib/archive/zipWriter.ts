@@ -6,7 +6,7 @@ import { PAYLOAD_NAME } from './header';
 export const MAX_ZIP_BYTES = 0xffff_fffe;
 
 /** jszip computes its checksum in JavaScript: this much fits in a frame. */
-const SLICE_BYTES = 32_768;
+const CRC_BATCH_BYTES = 32_768;
 
 /**
  * Writes an export's ZIP around all that `produce` writes. jszip passes each
@@ -58,8 +58,8 @@ export async function writeZip(
   await produce({
     async write(bytes) {
       const view = plainView(bytes);
-      for (let start = 0; start < view.length; start += SLICE_BYTES) {
-        listeners.data?.(view.subarray(start, start + SLICE_BYTES));
+      for (let start = 0; start < view.length; start += CRC_BATCH_BYTES) {
+        listeners.data?.(view.subarray(start, start + CRC_BATCH_BYTES));
         await step(0);
       }
       await flush();

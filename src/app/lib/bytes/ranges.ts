@@ -64,6 +64,7 @@ export function readUpTo(
   source: ByteSource,
   length: number
 ): Promise<Uint8Array> {
+  // `readPart` reads sequentially, so `source` is always at the requested offset.
   const range: ByteRange = {
     size: length,
     read: (_offset, maxLength) => source.read(maxLength)

@@ -43,13 +43,18 @@ export async function seal<T>(
   let index = 0;
   const pendingParts: Uint8Array[] = [];
   let remainingBytes = CHUNK_BYTES;
+  let hasIncompleteChunk = false;
 
   const encryptChunk = async (last: boolean): Promise<void> => {
+    // Set only if `produce` caught a write error. The output is then corrupt.
+    if (hasIncompleteChunk) throw new Failure('unexpected');
+    hasIncompleteChunk = true;
     await envelope.ciphers.encrypt(
       chunkParams(envelope, iv, index++, last),
       drainSlices(pendingParts),
       output
     );
+    hasIncompleteChunk = false;
     remainingBytes = CHUNK_BYTES;
   };
 

@@ -39,23 +39,23 @@ function applyFilters(
   { categories, states, contents }: Filters,
   now: number
 ): Entry[] {
-  let found = entries;
+  let filtered = entries;
   if (categories.length > 0) {
-    found = found.filter(({ capsule }) =>
+    filtered = filtered.filter(({ capsule }) =>
       categories.includes(capsule.category)
     );
   }
   if (states.length > 0) {
-    found = found.filter(({ capsule }) =>
+    filtered = filtered.filter(({ capsule }) =>
       states.includes(capsuleState(capsule, now))
     );
   }
   if (contents.length > 0) {
-    found = found.filter(entry =>
+    filtered = filtered.filter(entry =>
       entry.contents.some(type => contents.includes(type))
     );
   }
-  return found;
+  return filtered;
 }
 
 const filterByWord = (entries: Entry[], word: string): Entry[] =>
@@ -71,6 +71,7 @@ const isNarrowerQuery = (words: string[], previousWords: string[]): boolean =>
 /**
  * Creates a search over one snapshot's `orders`. A query that extends the
  * previous one scans only the previous matches, so each snapshot needs its own.
+ * That cache never changes a result, so the search is safe to call in a render.
  */
 export function createEntrySearch(
   orders: Orders,

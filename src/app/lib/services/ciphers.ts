@@ -12,8 +12,9 @@ export interface Ciphers {
   /** A random version 4 UUID in lower case. */
   randomId(): string;
   /**
-   * Encrypts the concatenation of `slices` with AES-256-GCM, and writes the
-   * ciphertext and then the 16-byte tag to `output`. No input may be empty.
+   * Consumes all of `slices`, encrypts them as one AES-256-GCM message, and
+   * writes the ciphertext and then the 16-byte tag to `output`. No input may be
+   * empty.
    */
   encrypt(
     params: GcmParams,
