@@ -9,10 +9,12 @@ import {
   createPhone,
   letter,
   MINUTE,
+  photoBytes,
   sealCapsule,
   START
 } from '../support/phone';
 import { heading, press, renderApp } from '../support/renderApp';
+import { times } from '../support/stock';
 
 const button = name => screen.findByRole('button', { name });
 const type = async (label, text) =>
@@ -195,6 +197,23 @@ test('what was picked while Android destroyed the app is in the form at launch',
   renderApp(phone);
   await button('Photo 1');
   expect(screen.getByLabelText('Letter')).toHaveDisplayValue(letter().body);
+});
+
+test('previews do not use the free space that the rest of a batch needs', async () => {
+  const photoSize = 2000;
+  const phone = createPhone();
+  // Every step yields, so the form can render between two photos.
+  phone.services.system.timeSliceMs = 0;
+  phone.services.media.pick = async () =>
+    times(10, () => phone.pick('photo', photoBytes(photoSize)));
+  const journal = await compose(phone);
+  // Nine encrypted photos, and twice the size of the tenth.
+  await change(phone, { freeBytes: 11.5 * photoSize });
+
+  await press('Library');
+
+  await button('Photo 10');
+  expect((await loadDraft(journal)).attachments).toHaveLength(10);
 });
 
 test('an attachment that did not fit is never dropped in silence', async () => {

@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback } from 'react';
+import { type ReactElement, useCallback, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorText, Field, useConfirm } from '~/common/ui';
 import type { Attaching } from '../../hooks/useAttaching';
@@ -23,6 +23,8 @@ export default function AttachmentsField({
   const journal = useJournal();
   const attempt = useAttempt();
   const confirm = useConfirm();
+  // A batch arrives in one update, so its previews render in time slices.
+  const attachments = useDeferredValue(draft.attachments);
   const refusals = attaching.refused.map(({ failure }) => failure);
 
   const removeIfSure = useCallback(
@@ -47,10 +49,7 @@ export default function AttachmentsField({
 
   return (
     <Field label={t('create.attach.label')}>
-      <AttachmentPreviews
-        attachments={draft.attachments}
-        onRemove={handleRemove}
-      />
+      <AttachmentPreviews attachments={attachments} onRemove={handleRemove} />
       <AttachmentSources
         busy={attaching.source}
         onAdd={(source, obtain) =>

@@ -31,16 +31,19 @@ export async function dropPlainFiles(
   for (const { uri } of batch) await removeQuietly(services.files, uri);
 }
 
-/**
- * Encrypts files into the draft as one job. One that fails never holds up the
- * rest. `precious` files have no original in the library, or are in the form
- * already, so they wait even when they were refused or cancelled.
- */
-export async function attachAll(
+interface AttachOptions extends Job {
+  /**
+   * The files have no original in the library, or are in the form already, so
+   * they wait even when they were refused or cancelled.
+   */
+  precious?: boolean;
+}
+
+async function attachSequentially(
   journal: Journal,
   draftId: string,
   batch: PlainMedia[],
-  { precious = false, ...job }: Job & { precious?: boolean } = {}
+  { precious = false, ...job }: AttachOptions
 ): Promise<Leftovers> {
   const { files } = journal.services;
   const items = await Promise.all(
@@ -75,6 +78,21 @@ export async function attachAll(
   }
   return leftovers;
 }
+
+/**
+ * Encrypts files into the draft as one job. One that fails never holds up the
+ * rest. Listeners are notified at the end, because the form's renders and its
+ * decrypted previews would compete with the batch for CPU time and free space.
+ */
+export const attachAll = (
+  journal: Journal,
+  draftId: string,
+  batch: PlainMedia[],
+  options: AttachOptions = {}
+): Promise<Leftovers> =>
+  journal.batchNotifications(batchJournal =>
+    attachSequentially(batchJournal, draftId, batch, options)
+  );
 
 /** Ends what failed when no form is open to hold it: throws the first reason. */
 export async function giveUp(

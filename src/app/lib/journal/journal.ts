@@ -31,6 +31,11 @@ export interface Journal {
   write<T>(change: Change, work: DbWork<T>): Promise<T>;
   /** Makes every other write wait. `work` writes through the journal it gets. */
   exclusively<T>(work: (journal: Journal) => Promise<T>): Promise<T>;
+  /**
+   * Calls listeners once per topic, after `work` settles. `work` writes through
+   * the journal it gets, and each write still commits separately.
+   */
+  batchNotifications<T>(work: (journal: Journal) => Promise<T>): Promise<T>;
   onChange(change: Change, listener: () => void): Unsubscribe;
   close(): Promise<void>;
 }
@@ -45,23 +50,38 @@ export function createJournal(
     draft: new Set(),
     records: new Set()
   };
-  const writingThrough = (writers: Mutex): Journal => ({
+  const createView = (
+    writers: Mutex,
+    notifyListeners: (change: Change) => void
+  ): Journal => ({
     services,
     key,
     mediaFolder,
     read: database.read,
     async write(change, work) {
       const result = await writers.runExclusive(() => database.transact(work));
-      listeners[change].forEach(listener => listener());
+      notifyListeners(change);
       return result;
     },
     exclusively: work =>
-      writers.runExclusive(() => work(writingThrough(new Mutex()))),
+      writers.runExclusive(() =>
+        work(createView(new Mutex(), notifyListeners))
+      ),
+    async batchNotifications(work) {
+      const changes = new Set<Change>();
+      try {
+        return await work(createView(writers, change => changes.add(change)));
+      } finally {
+        for (const change of changes) notifyListeners(change);
+      }
+    },
     onChange(change, listener) {
       listeners[change].add(listener);
       return () => void listeners[change].delete(listener);
     },
     close: database.close
   });
-  return writingThrough(new Mutex());
+  return createView(new Mutex(), change =>
+    listeners[change].forEach(listener => listener())
+  );
 }
