@@ -1,5 +1,7 @@
 // Buffer sizes determine peak memory on Hermes: see `SLICE_BYTES`.
-import { seal } from '~/app/lib/codec/codec';
+import { fromStart, rangeOf } from '~/app/lib/bytes/ranges';
+import { collect, nowhere, pipe } from '~/app/lib/bytes/streams';
+import { seal, unseal } from '~/app/lib/codec/codec';
 import { openPhone } from '../support/archives';
 import { createPhone, photoBytes, sealCapsule } from '../support/phone';
 
@@ -28,6 +30,12 @@ function trackMaxTransferSizes(files) {
   };
   return maxSizes;
 }
+
+const createEnvelope = () => ({
+  ciphers: createPhone().services.ciphers,
+  key: new Uint8Array(32),
+  context: Buffer.from('context')
+});
 
 const sealLargePhoto = phone =>
   sealCapsule(phone.journal, {}, [
@@ -63,11 +71,7 @@ describe('file reads and writes are at most 512 KiB', () => {
 });
 
 test('the codec concatenates small writes before it encrypts them', async () => {
-  const envelope = {
-    ciphers: createPhone().services.ciphers,
-    key: new Uint8Array(32),
-    context: Buffer.from('context')
-  };
+  const envelope = createEnvelope();
   const writeSizes = [];
   const output = { write: async bytes => void writeSizes.push(bytes.length) };
 
@@ -79,4 +83,18 @@ test('the codec concatenates small writes before it encrypts them', async () => 
 
   // The IV, two slices of ciphertext, and the tag.
   expect(writeSizes).toEqual([12, 524_000, 76_000, 16]);
+});
+
+test('the codec evicts its cached chunk at the end of the input', async () => {
+  const envelope = createEnvelope();
+  const ciphertext = await collect(output =>
+    seal(envelope, output, sink => sink.write(new Uint8Array(1000)))
+  );
+  const plaintext = await unseal(envelope, rangeOf(ciphertext));
+  await pipe(fromStart(plaintext), nowhere);
+  const decrypt = jest.spyOn(envelope.ciphers, 'decrypt');
+
+  await plaintext.read(0, 1);
+
+  expect(decrypt).toHaveBeenCalledTimes(1);
 });

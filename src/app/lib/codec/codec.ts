@@ -116,7 +116,12 @@ export async function unseal(
   return {
     size,
     async read(offset, length) {
-      if (offset >= size) return NO_BYTES;
+      if (offset >= size) {
+        // The reader of a large file is in the old generation by now, so its
+        // last chunk would stay allocated until a full garbage collection.
+        cached = null;
+        return NO_BYTES;
+      }
       const index = Math.floor(offset / CHUNK_BYTES);
       if (cached?.index !== index) {
         // Lets the previous chunk be garbage collected during decryption.
