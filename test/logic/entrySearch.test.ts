@@ -7,6 +7,16 @@ const createEntry = (title, body) => ({
   letter: searchable(body)
 });
 
+/** An entry whose letter is read through `readFoldedText`. */
+const createObservedEntry = readFoldedText => ({
+  foldedTitle: '',
+  letter: {
+    get folded() {
+      return readFoldedText();
+    }
+  }
+});
+
 const createSearch = entries =>
   createEntrySearch(
     { createdAt: entries },
@@ -37,19 +47,25 @@ test('results do not depend on earlier queries', () => {
 
 test('an extended query does not read letters that the previous one excluded', () => {
   const readFoldedText = jest.fn(() => 'the mountain');
-  const excluded = {
-    foldedTitle: '',
-    letter: {
-      get folded() {
-        return readFoldedText();
-      }
-    }
-  };
+  const excluded = createObservedEntry(readFoldedText);
   const matching = createEntry('', 'the lake');
   const searchEntries = createSearch([excluded, matching]);
   searchEntries(['la']);
   readFoldedText.mockClear();
 
   expect(searchEntries(['lake', 'the'])).toEqual([matching]);
+  expect(readFoldedText).not.toHaveBeenCalled();
+});
+
+test('Backspace restores the earlier matches without reading a letter', () => {
+  const readFoldedText = jest.fn(() => 'the lamp');
+  const entry = createObservedEntry(readFoldedText);
+  const searchEntries = createSearch([entry]);
+  for (const query of ['l', 'la', 'lak', 'lake']) searchEntries([query]);
+  readFoldedText.mockClear();
+
+  const results = ['lak', 'la', 'l'].map(query => searchEntries([query]));
+
+  expect(results.map(entries => entries.length)).toEqual([0, 1, 1]);
   expect(readFoldedText).not.toHaveBeenCalled();
 });

@@ -70,8 +70,9 @@ const isNarrowerQuery = (words: string[], previousWords: string[]): boolean =>
 
 /**
  * Creates a search over one snapshot's `orders`. A query that extends the
- * previous one scans only the previous matches, so each snapshot needs its own.
- * That cache never changes a result, so the search is safe to call in a render.
+ * previous one scans only the previous matches, and Backspace reuses an earlier
+ * result, so each snapshot needs its own search. That cache never changes a
+ * result, so the search is safe to call in a render.
  */
 export function createEntrySearch(
   orders: Orders,
@@ -84,17 +85,19 @@ export function createEntrySearch(
     words: [],
     entries: descending ? filtered.slice().reverse() : filtered
   };
-  let previous = emptyQueryResult;
+  // From the broadest query to the narrowest.
+  let cachedResults: SearchResult[] = [];
 
   return words => {
-    const base = isNarrowerQuery(words, previous.words)
-      ? previous
-      : emptyQueryResult;
+    cachedResults = cachedResults.filter(result =>
+      isNarrowerQuery(words, result.words)
+    );
+    const base = cachedResults.at(-1) ?? emptyQueryResult;
     let { entries } = base;
     for (const word of words) {
       if (!base.words.includes(word)) entries = filterByWord(entries, word);
     }
-    previous = { words, entries };
+    if (entries !== base.entries) cachedResults.push({ words, entries });
     return entries;
   };
 }
