@@ -35,7 +35,10 @@ export function createMedia(handset: Handset, files: BrowserFiles): Media {
     async pick(what) {
       requirePermission(handset, 'photos');
       const chosen = await chooseFiles(handset, CHOICES[what]);
-      return Promise.all(chosen.map(takeIn));
+      // Sequential, because concurrent copies starve the page's timers.
+      const picked: PlainMedia[] = [];
+      for (const file of chosen) picked.push(await takeIn(file));
+      return picked;
     },
     // A reload closes the browser's chooser, so no pick outlives the app.
     interruptedPick: async () => []
