@@ -49,7 +49,7 @@ function PhotoPreview({
   );
 }
 
-// Photos arrive one by one, and each must not redraw all those before it.
+// Adding a photo must not re-render the previews before it.
 const KeptPhotoPreview = memo(
   PhotoPreview,
   (before, after) =>

@@ -23,7 +23,7 @@ export default function AttachmentsField({
   const journal = useJournal();
   const attempt = useAttempt();
   const confirm = useConfirm();
-  // A batch arrives in one update, so its previews render in time slices.
+  // A batch arrives in one update. Input can interrupt a deferred render.
   const attachments = useDeferredValue(draft.attachments);
   const refusals = attaching.refused.map(({ failure }) => failure);
 

@@ -33,7 +33,7 @@ export interface Journal {
   exclusively<T>(work: (journal: Journal) => Promise<T>): Promise<T>;
   /**
    * Calls listeners once per topic, after `work` settles. `work` writes through
-   * the journal it gets, and each write still commits separately.
+   * the journal it gets, and must await every write. Each commits separately.
    */
   batchNotifications<T>(work: (journal: Journal) => Promise<T>): Promise<T>;
   onChange(change: Change, listener: () => void): Unsubscribe;
